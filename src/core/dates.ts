@@ -1,0 +1,24 @@
+/** A `YYYY-MM-DD` string: the same day in every time zone. String order is date order. */
+export type CalendarDate = string;
+
+/** An ISO 8601 UTC string with milliseconds. String order is time order. */
+export type Instant = string;
+
+function padNumber(value: number, length: number): string {
+  return String(value).padStart(length, '0');
+}
+
+/** Returns the local calendar date on which `date` falls. */
+export function toCalendarDate(date: Date): CalendarDate {
+  return `${padNumber(date.getFullYear(), 4)}-${padNumber(date.getMonth() + 1, 2)}-${padNumber(date.getDate(), 2)}`;
+}
+
+/** Returns local noon on `calendarDate`; daylight saving changes never skip that time. */
+export function toLocalDate(calendarDate: CalendarDate): Date {
+  const [year = 0, month = 1, day = 1] = calendarDate.split('-').map(Number);
+  return new Date(year, month - 1, day, 12);
+}
+
+export function getToday(): CalendarDate {
+  return toCalendarDate(new Date());
+}

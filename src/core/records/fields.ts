@@ -1,0 +1,64 @@
+import * as z from 'zod';
+
+// Field rules shared by the editors and the backup import. Each message is shown under its field.
+
+const MAX_NAME_LENGTH = 200;
+const MAX_TEXT_LENGTH = 20_000;
+const AMOUNT_LIMIT = 1_000_000_000;
+const MAX_LENGTH_MM = 100_000;
+
+export const NUMBER_MESSAGE = 'Enter a number, 0 or more.';
+const AMOUNT_LIMIT_MESSAGE = 'Enter a number below one billion.';
+
+/** Reads an absent value as null. */
+export function allowEmpty<Schema extends z.ZodType>(
+  schema: Schema,
+): z.ZodDefault<z.ZodNullable<Schema>> {
+  return schema.nullable().default(null);
+}
+
+const nameSchema = z.string().trim().max(MAX_NAME_LENGTH, 'Use 200 characters or fewer.');
+
+export function requireName(message: string): z.ZodString {
+  return nameSchema.min(1, message);
+}
+
+export const shortTextSchema = nameSchema.nullish().transform((text) => text ?? '');
+
+/** Short text whose column is nullable: empty text is stored as null. */
+export const nullableTextSchema = nameSchema.nullish().transform((text) => text || null);
+
+export const longTextSchema = z
+  .string()
+  .max(MAX_TEXT_LENGTH, 'Use 20,000 characters or fewer.')
+  .nullish()
+  .transform((text) => text ?? '');
+
+/** A calendar date. A timestamp keeps its date as written, whatever its offset. */
+export const calendarDateSchema = z.union(
+  [
+    z.iso.date(),
+    z.iso.datetime({ offset: true, local: true }).transform((text) => text.slice(0, 10)),
+  ],
+  'Choose a date.',
+);
+
+/** An instant, converted to UTC with milliseconds so that instants compare as strings. */
+export const instantSchema = z.iso
+  .datetime({ offset: true })
+  .transform((text) => (/\.\d{3}Z$/.test(text) ? text : new Date(text).toISOString()));
+
+export const quantitySchema = z
+  .number(NUMBER_MESSAGE)
+  .min(0, NUMBER_MESSAGE)
+  .lt(AMOUNT_LIMIT, AMOUNT_LIMIT_MESSAGE);
+
+export const priceSchema = z
+  .string(NUMBER_MESSAGE)
+  .regex(/^\d+(\.\d{1,4}0*)?$/, 'Use at most 4 decimal places.')
+  .refine((price) => Number(price) < AMOUNT_LIMIT, AMOUNT_LIMIT_MESSAGE);
+
+export const lengthSchema = z
+  .number('Enter a length like 450 mm or 1 1/2 in.')
+  .positive('Enter a length above 0.')
+  .max(MAX_LENGTH_MM, 'Enter a length up to 100 m (328 ft).');

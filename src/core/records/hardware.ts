@@ -1,0 +1,1 @@
+export const HARDWARE_CATEGORIES = ['screws', 'glue', 'finish', 'abrasive', 'other'] as const;

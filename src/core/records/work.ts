@@ -1,0 +1,85 @@
+import * as z from 'zod';
+
+import {
+  allowEmpty,
+  calendarDateSchema,
+  lengthSchema,
+  longTextSchema,
+  nullableTextSchema,
+  priceSchema,
+  requireName,
+} from './fields';
+
+export const WORK_STATUSES = ['planned', 'in_progress', 'finished', 'collected'] as const;
+export const DISPOSITIONS = ['none', 'kept', 'gifted', 'sold'] as const;
+
+export type WorkStatus = (typeof WORK_STATUSES)[number];
+export type Disposition = (typeof DISPOSITIONS)[number];
+
+const MAX_HOURS = 9999;
+export const MAX_HOURS_MESSAGE = `A work can hold up to ${MAX_HOURS} hours.`;
+
+export const hoursSchema = z
+  .string('Enter hours like 1.5 or 1:30.')
+  .regex(/^\d+(\.\d{1,2}0*)?$/, 'Use at most 2 decimal places.')
+  .refine((hours) => Number(hours) <= MAX_HOURS, MAX_HOURS_MESSAGE);
+
+export function areWorkDatesInOrder({
+  startDate,
+  finishDate,
+}: {
+  startDate: string | null;
+  finishDate: string | null;
+}): boolean {
+  return !startDate || !finishDate || startDate <= finishDate;
+}
+
+export const workFieldsSchema = z
+  .object({
+    title: requireName('Give this work a title.'),
+    categoryId: allowEmpty(z.string()),
+    status: z.enum(WORK_STATUSES),
+    lengthMm: allowEmpty(lengthSchema),
+    widthMm: allowEmpty(lengthSchema),
+    heightMm: allowEmpty(lengthSchema),
+    difficulty: allowEmpty(z.int().min(1).max(5)),
+    hours: hoursSchema.nullish().transform((hours) => hours ?? '0'),
+    startDate: allowEmpty(calendarDateSchema),
+    finishDate: allowEmpty(calendarDateSchema),
+    notes: longTextSchema,
+    disposition: z.enum(DISPOSITIONS),
+    salePrice: allowEmpty(priceSchema),
+    recipient: nullableTextSchema,
+  })
+  .refine(areWorkDatesInOrder, {
+    path: ['finishDate'],
+    error: 'The finish date is before the start date.',
+  })
+  .refine(({ disposition, salePrice }) => disposition !== 'sold' || salePrice !== null, {
+    path: ['salePrice'],
+    error: 'Enter the price it sold for.',
+  })
+  .overwrite((work) => ({
+    ...work,
+    salePrice: work.disposition === 'sold' ? work.salePrice : null,
+    recipient: work.disposition === 'gifted' ? work.recipient : null,
+  }));
+
+export type WorkFields = z.output<typeof workFieldsSchema>;
+
+export const EMPTY_WORK_FIELDS: WorkFields = {
+  title: '',
+  categoryId: null,
+  status: 'planned',
+  lengthMm: null,
+  widthMm: null,
+  heightMm: null,
+  difficulty: null,
+  hours: '0',
+  startDate: null,
+  finishDate: null,
+  notes: '',
+  disposition: 'none',
+  salePrice: null,
+  recipient: null,
+};

@@ -1,0 +1,53 @@
+import { eq, sql } from 'drizzle-orm';
+
+import { EMPTY_WORK_FIELDS } from '@/core/records/work';
+
+import type { Database, WriteContext } from './database';
+import { saveRecord } from './records';
+import { materialUses, workNotes, type Work } from './schema';
+import { listSteps, saveStep } from './steps';
+import { listWorkNotes } from './workNotes';
+import { saveWork } from './works';
+
+/** Creates a planned work from what is needed to build `source` again. Returns its id. */
+export function copyWorkPlan(
+  database: Database,
+  source: Work,
+  { now, createId }: WriteContext,
+): string {
+  const workId = createId();
+  const { title, categoryId, lengthMm, widthMm, heightMm, difficulty } = source;
+  saveWork(
+    database,
+    workId,
+    { ...EMPTY_WORK_FIELDS, title, categoryId, lengthMm, widthMm, heightMm, difficulty },
+    now,
+  );
+
+  for (const step of listSteps(database, source.id)) {
+    saveStep(
+      database,
+      createId(),
+      { workId, title: step.title, description: step.description, at: null },
+      now,
+    );
+  }
+
+  const uses = database
+    .select()
+    .from(materialUses)
+    .where(eq(materialUses.workId, source.id))
+    .orderBy(materialUses.createdAt, sql`rowid`)
+    .all();
+  for (const use of uses) saveRecord(database, materialUses, createId(), { ...use, workId }, now);
+
+  // A copied note keeps its `createdAt`, which the user sees as the date it was written.
+  for (const note of listWorkNotes(database, source.id)) {
+    if (note.kind !== 'improvement') continue;
+    database
+      .insert(workNotes)
+      .values({ ...note, id: createId(), workId, updatedAt: now })
+      .run();
+  }
+  return workId;
+}

@@ -1,0 +1,79 @@
+import { eq, max, type SQLWrapper } from 'drizzle-orm';
+
+import type { Instant } from '@/core/dates';
+import type { StepFields } from '@/core/records/step';
+
+import type { Database } from './database';
+import { deleteOwnerPhotos, listPhotos } from './photos';
+import { deleteRecord, getRecord, saveRecord, updateRecord } from './records';
+import { steps, type Photo, type Step } from './schema';
+import { recordWorkActivity } from './workActivity';
+import { assignMissingCovers } from './workPhotos';
+
+export type StepWithPhotos = Step & { photos: Photo[] };
+
+export function selectStepIds(database: Database, workId: string): SQLWrapper {
+  return database.select({ id: steps.id }).from(steps).where(eq(steps.workId, workId));
+}
+
+export function listSteps(database: Database, workId: string): StepWithPhotos[] {
+  const stepPhotos = listPhotos(database, 'step', selectStepIds(database, workId));
+  return database
+    .select()
+    .from(steps)
+    .where(eq(steps.workId, workId))
+    .orderBy(steps.order, steps.createdAt)
+    .all()
+    .map((step) => ({ ...step, photos: stepPhotos.filter((photo) => photo.ownerId === step.id) }));
+}
+
+export function getStep(database: Database, id: string): StepWithPhotos | undefined {
+  const step = getRecord(database, steps, id);
+  return step && { ...step, photos: listPhotos(database, 'step', [id]) };
+}
+
+function getNextOrder(database: Database, workId: string): number {
+  const row = database
+    .select({ order: max(steps.order) })
+    .from(steps)
+    .where(eq(steps.workId, workId))
+    .get();
+  return (row?.order ?? -1) + 1;
+}
+
+/** Updates the step `id`, or appends it to its work. */
+export function saveStep(
+  database: Database,
+  id: string,
+  fields: StepFields & { workId: string },
+  now: Instant,
+): void {
+  const order = getRecord(database, steps, id)?.order ?? getNextOrder(database, fields.workId);
+  if (saveRecord(database, steps, id, { ...fields, order }, now)) {
+    recordWorkActivity(database, fields.workId, now);
+  }
+}
+
+/** Moves a step from `fromIndex` to `toIndex`. Only steps whose `order` changes are updated. */
+export function moveStep(
+  database: Database,
+  workId: string,
+  fromIndex: number,
+  toIndex: number,
+  now: Instant,
+): void {
+  const orderedSteps = listSteps(database, workId);
+  const movedSteps = orderedSteps.splice(fromIndex, 1);
+  orderedSteps.splice(toIndex, 0, ...movedSteps);
+  orderedSteps.forEach((step, order) => updateRecord(database, steps, step.id, { order }, now));
+  recordWorkActivity(database, workId, now);
+}
+
+/** Returns the deleted photo rows. */
+export function deleteStep(database: Database, step: Step, now: Instant): Photo[] {
+  deleteRecord(database, steps, step.id);
+  recordWorkActivity(database, step.workId, now);
+  const deletedPhotos = deleteOwnerPhotos(database, 'step', [step.id]);
+  assignMissingCovers(database, step.workId);
+  return deletedPhotos;
+}

@@ -1,0 +1,69 @@
+import type { Instant } from '@/core/dates';
+import type { WorkFields } from '@/core/records/work';
+
+import type { Database } from './database';
+import { deleteOwnerPhotos, listPhotos } from './photos';
+import { deleteRecord, getRecord, saveRecord, updateRecord } from './records';
+import { categories, photos, works, type Photo, type Work, type WorkNote } from './schema';
+import { listSteps, selectStepIds, type StepWithPhotos } from './steps';
+import { recordWorkActivity } from './workActivity';
+import { listWorkNotes } from './workNotes';
+
+export interface WorkWithCover extends Work {
+  coverPhoto: Photo | undefined;
+}
+
+export interface WorkDetail extends WorkWithCover {
+  categoryName: string | undefined;
+  steps: StepWithPhotos[];
+  gallery: Photo[];
+  workNotes: WorkNote[];
+}
+
+export function getWork(database: Database, id: string): WorkWithCover | undefined {
+  const work = getRecord(database, works, id);
+  return (
+    work && {
+      ...work,
+      coverPhoto: work.coverPhotoId ? getRecord(database, photos, work.coverPhotoId) : undefined,
+    }
+  );
+}
+
+export function getWorkDetail(database: Database, id: string): WorkDetail | undefined {
+  const work = getWork(database, id);
+  if (!work) return undefined;
+  return {
+    ...work,
+    categoryName: work.categoryId
+      ? getRecord(database, categories, work.categoryId)?.name
+      : undefined,
+    steps: listSteps(database, id),
+    gallery: listPhotos(database, 'work', [id]),
+    workNotes: listWorkNotes(database, id),
+  };
+}
+
+export function updateWork(
+  database: Database,
+  id: string,
+  fields: Partial<WorkFields>,
+  now: Instant,
+): void {
+  if (updateRecord(database, works, id, fields, now)) recordWorkActivity(database, id, now);
+}
+
+export function saveWork(database: Database, id: string, fields: WorkFields, now: Instant): void {
+  if (getRecord(database, works, id)) updateWork(database, id, fields, now);
+  else saveRecord(database, works, id, { ...fields, lastActivityAt: now }, now);
+}
+
+/** Foreign keys delete the steps, notes and material uses. Returns the deleted photo rows. */
+export function deleteWork(database: Database, id: string): Photo[] {
+  const deletedPhotos = [
+    ...deleteOwnerPhotos(database, 'work', [id]),
+    ...deleteOwnerPhotos(database, 'step', selectStepIds(database, id)),
+  ];
+  deleteRecord(database, works, id);
+  return deletedPhotos;
+}
