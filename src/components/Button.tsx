@@ -1,0 +1,83 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+
+import { radii, sizes, spacing, tones } from '@/core/theme';
+import { useTheme } from '@/stores/theme';
+
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const VARIANTS = {
+  /** The screen's main action, 56 dp high. */
+  main: { foreground: 'onPrimary', background: 'primary' },
+  secondary: tones.primary,
+  danger: tones.danger,
+  plain: { foreground: 'primary', background: null },
+} as const;
+
+interface ButtonProps {
+  label: string;
+  onPress: () => unknown;
+  variant?: keyof typeof VARIANTS;
+  icon?: LucideIcon;
+  isDisabled?: boolean;
+  /** Shows a spinner and ignores presses. */
+  isBusy?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Button({
+  label,
+  onPress,
+  variant = 'main',
+  icon,
+  isDisabled,
+  isBusy,
+  style,
+}: ButtonProps): ReactNode {
+  const { colors } = useTheme();
+  const { foreground, background } = VARIANTS[variant];
+  const isMain = variant === 'main';
+  return (
+    <Touchable
+      label={label}
+      onPress={isBusy ? undefined : onPress}
+      disabled={isDisabled}
+      aria-busy={isBusy}
+      style={[
+        styles.button,
+        isMain && styles.main,
+        background && { backgroundColor: colors[background] },
+        style,
+      ]}
+    >
+      {isBusy && <ActivityIndicator aria-hidden color={colors[foreground]} />}
+      {!isBusy && icon && <Icon icon={icon} color={foreground} size={isMain ? 22 : 18} />}
+      <Text
+        variant={isMain ? 'bodyStrong' : 'smallStrong'}
+        color={foreground}
+        isCentered
+        style={styles.label}
+      >
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.control,
+  },
+  main: { minHeight: sizes.mainAction, paddingHorizontal: spacing.xl },
+  label: { flexShrink: 1 },
+});

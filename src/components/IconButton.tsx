@@ -1,0 +1,43 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+
+import { radii, sizes, type ColorName } from '@/core/theme';
+import { createThemedStyles } from '@/stores/theme';
+
+import { Icon } from './Icon';
+import { Touchable, type TouchableProps } from './Touchable';
+
+interface IconButtonProps extends TouchableProps {
+  icon: LucideIcon;
+  color?: ColorName;
+  iconSize?: number;
+  /** Draws the button on the soft accent colour. */
+  isFilled?: boolean;
+}
+
+export function IconButton({
+  icon,
+  color,
+  iconSize = 22,
+  isFilled,
+  style,
+  ...props
+}: IconButtonProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <Touchable style={[styles.button, isFilled && styles.filled, style]} {...props}>
+      <Icon icon={icon} color={isFilled ? 'primary' : color} size={iconSize} />
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  button: {
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.control,
+  },
+  filled: { backgroundColor: colors.primarySoft },
+}));

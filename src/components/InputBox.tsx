@@ -1,0 +1,86 @@
+import { useState, type ReactNode, type Ref } from 'react';
+import { TextInput, View, type TextInputProps } from 'react-native';
+
+import { radii, sizes, spacing, typography } from '@/core/theme';
+import { createThemedStyles, useTheme } from '@/stores/theme';
+
+export interface InputBoxProps extends TextInputProps {
+  label: string;
+  hasError?: boolean;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  ref?: Ref<TextInput>;
+}
+
+/** A bordered text input. `label` is for screen readers; the parent shows it. */
+export function InputBox({
+  label,
+  hasError,
+  leading,
+  trailing,
+  onBlur,
+  ...props
+}: InputBoxProps): ReactNode {
+  const { colors, colorScheme } = useTheme();
+  const styles = useInputStyles();
+  const [isFocused, setIsFocused] = useState(false);
+  return (
+    <View style={[styles.box, isFocused && styles.focused, hasError && styles.invalid]}>
+      {leading}
+      <TextInput
+        aria-label={label}
+        keyboardAppearance={colorScheme}
+        placeholderTextColor={colors.textSecondary}
+        cursorColor={colors.primary}
+        maxFontSizeMultiplier={2}
+        style={[styles.input, props.multiline && styles.multiline]}
+        onFocus={() => setIsFocused(true)}
+        onBlur={(event) => {
+          setIsFocused(false);
+          onBlur?.(event);
+        }}
+        {...props}
+      />
+      {trailing}
+    </View>
+  );
+}
+
+export const useInputStyles = createThemedStyles((colors) => ({
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: radii.control,
+    borderWidth: 1,
+    borderColor: colors.borderInput,
+    backgroundColor: colors.surface,
+  },
+  focused: {
+    borderColor: colors.primary,
+    outlineColor: colors.primary,
+    outlineStyle: 'solid',
+    outlineWidth: 1,
+  },
+  invalid: {
+    borderColor: colors.danger,
+    outlineColor: colors.danger,
+    outlineStyle: 'solid',
+    outlineWidth: 1,
+  },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: spacing.md,
+    color: colors.text,
+    fontFamily: typography.body.fontFamily,
+    fontSize: typography.body.fontSize,
+  },
+  multiline: {
+    minHeight: 120,
+    maxHeight: 216,
+    paddingVertical: spacing.md,
+    lineHeight: typography.body.lineHeight,
+    textAlignVertical: 'top',
+  },
+}));

@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react';
+import { ScrollView } from 'react-native';
+
+import { sizes, spacing } from '@/core/theme';
+import { createThemedStyles } from '@/stores/theme';
+
+import type { Option } from './SegmentedControl';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface SectionTabsProps<Value> {
+  tabs: (Option<Value> & { count: number })[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+/** Underlined tabs with item counts. They scroll sideways when large text does not fit. */
+export function SectionTabs<Value>({ tabs, value, onChange }: SectionTabsProps<Value>): ReactNode {
+  const styles = useStyles();
+  return (
+    <ScrollView
+      role="tablist"
+      horizontal
+      alwaysBounceHorizontal={false}
+      showsHorizontalScrollIndicator={false}
+      contentContainerStyle={styles.tabs}
+    >
+      {tabs.map((tab) => {
+        const isSelected = tab.value === value;
+        const label = tab.count > 0 ? `${tab.label} ${tab.count}` : tab.label;
+        return (
+          <Touchable
+            key={tab.label}
+            role="tab"
+            label={label}
+            aria-selected={isSelected}
+            onPress={() => onChange(tab.value)}
+            style={[styles.tab, isSelected && styles.selected]}
+          >
+            <Text variant="smallStrong" color={isSelected ? 'primary' : 'textSecondary'}>
+              {label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </ScrollView>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  tabs: { flexGrow: 1 },
+  tab: {
+    flexGrow: 1,
+    minHeight: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xs,
+    paddingBottom: 1,
+    borderBottomWidth: 1,
+    borderColor: colors.border,
+  },
+  selected: { paddingBottom: 0, borderBottomWidth: 2, borderColor: colors.primary },
+}));

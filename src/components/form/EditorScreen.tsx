@@ -1,0 +1,129 @@
+import { router, type Href } from 'expo-router';
+import Trash from 'lucide-react-native/icons/trash';
+import {
+  createContext,
+  useEffect,
+  useRef,
+  useState,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
+import { FormProvider, type FieldValues, type UseFormReturn } from 'react-hook-form';
+
+import { confirmDeletion } from '@/stores/dialog';
+import { runUserAction } from '@/stores/runUserAction';
+import { hideSnackbar } from '@/stores/snackbar';
+
+import { Button } from '../Button';
+import { UnsavedChangesGuard } from './UnsavedChangesGuard';
+import type { EditorTarget } from './useEditorTarget';
+import { goBack } from '../screen/goBack';
+import { NotFoundScreen } from '../screen/NotFoundScreen';
+import { Screen } from '../screen/Screen';
+
+const SAVE_FAILURE_TEXT =
+  'This couldn’t be saved. What you entered is still here. Check that your phone has free space, then try again.';
+
+/** Work that will still change the form's values. Save waits for it. A task must not reject. */
+export const EditorTasksContext = createContext<Set<Promise<void>> | null>(null);
+
+export interface Deletion<StoredRecord> {
+  /** Names what is deleted with the record. */
+  getMessage: (record: StoredRecord) => string;
+  onDelete: (record: StoredRecord) => unknown;
+  /** Closes the record's detail screen under the editor too. */
+  isShownOnPreviousScreen?: boolean;
+}
+
+interface EditorScreenProps<Values extends FieldValues, StoredRecord> extends PropsWithChildren {
+  /** Names the record in "New work", "Edit work" and "Delete work". */
+  noun: string;
+  target: EditorTarget<StoredRecord>;
+  form: UseFormReturn<Values>;
+  /** Receives validated values. If it throws or rejects, the editor stays open and says so. */
+  onSave: (values: Values) => unknown;
+  /** Replaces the editor after a new record is saved. By default the editor goes back. */
+  createdHref?: Href;
+  /** Adds a Delete button for a stored record. */
+  deletion?: Deletion<NoInfer<StoredRecord>>;
+}
+
+/** A modal form with Save, Delete, the discard question and draft recovery. */
+export function EditorScreen<Values extends FieldValues, StoredRecord>({
+  noun,
+  target,
+  form,
+  onSave,
+  createdHref,
+  deletion,
+  children,
+}: EditorScreenProps<Values, StoredRecord>): ReactNode {
+  const [isSaving, setIsSaving] = useState(false);
+  const [tasks] = useState(() => new Set<Promise<void>>());
+  const isSubmittingRef = useRef(false);
+  const isFinishedRef = useRef(false);
+
+  // An Undo left over from the previous screen could change the record under this form.
+  useEffect(hideSnackbar, []);
+
+  if (target.isMissing) return <NotFoundScreen noun={noun} />;
+
+  async function saveValues(values: Values): Promise<void> {
+    await onSave(values);
+    isFinishedRef.current = true;
+    if (createdHref && !target.record) router.replace(createdHref);
+    else goBack();
+  }
+
+  async function submitForm(): Promise<void> {
+    if (isSubmittingRef.current || isFinishedRef.current) return;
+    isSubmittingRef.current = true;
+    setIsSaving(true);
+    hideSnackbar();
+    try {
+      await Promise.all(tasks);
+      await form.handleSubmit(saveValues)();
+    } finally {
+      isSubmittingRef.current = false;
+      setIsSaving(false);
+    }
+  }
+
+  function requestDeletion(): void {
+    const { record } = target;
+    if (!deletion || !record) return;
+    confirmDeletion(noun, deletion.getMessage(record), async () => {
+      await deletion.onDelete(record);
+      isFinishedRef.current = true;
+      router.dismiss(deletion.isShownOnPreviousScreen ? 2 : 1);
+    });
+  }
+
+  return (
+    <FormProvider {...form}>
+      <Screen
+        kind="modal"
+        title={`${target.record ? 'Edit' : 'New'} ${noun}`}
+        isScrollable
+        footer={
+          <Button
+            label="Save"
+            isBusy={isSaving}
+            onPress={() => runUserAction(submitForm, SAVE_FAILURE_TEXT)}
+          />
+        }
+      >
+        <EditorTasksContext value={tasks}>{children}</EditorTasksContext>
+        {deletion && !!target.record && (
+          <Button
+            variant="danger"
+            icon={Trash}
+            label={`Delete ${noun}`}
+            onPress={requestDeletion}
+          />
+        )}
+      </Screen>
+      <UnsavedChangesGuard isFinishedRef={isFinishedRef} />
+    </FormProvider>
+  );
+}

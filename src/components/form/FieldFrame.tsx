@@ -1,0 +1,77 @@
+import {
+  useContext,
+  useImperativeHandle,
+  useRef,
+  type PropsWithChildren,
+  type ReactNode,
+  type Ref,
+} from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import { spacing } from '@/core/theme';
+
+import { ScrollIntoViewContext } from '../screen/ScreenScrollView';
+import { Text } from '../Text';
+import { FieldError } from './FieldError';
+import { IsInFieldRowContext } from './FieldRow';
+
+interface FieldFrameProps extends PropsWithChildren {
+  label: string;
+  isRequired?: boolean;
+  hint?: string;
+  errorMessage?: string;
+  /** The form calls `focus` on its first invalid field. Without a text input, that scrolls to it. */
+  focusRef?: Ref<{ focus: () => void }>;
+}
+
+/** The label, hint and error around a field's control. */
+export function FieldFrame({
+  label,
+  isRequired,
+  hint,
+  errorMessage,
+  focusRef,
+  children,
+}: FieldFrameProps): ReactNode {
+  const isInFieldRow = useContext(IsInFieldRowContext);
+  const scrollIntoView = useContext(ScrollIntoViewContext);
+  const viewRef = useRef<View>(null);
+
+  useImperativeHandle(focusRef, () => ({
+    focus() {
+      Keyboard.dismiss();
+      if (viewRef.current) scrollIntoView?.(viewRef.current);
+    },
+  }));
+
+  return (
+    <View ref={viewRef} collapsable={false} style={styles.frame}>
+      <View style={styles.labels}>
+        <Text variant="smallStrong">{label}</Text>
+        {isRequired && (
+          <Text variant="caption" color="textSecondary">
+            Required
+          </Text>
+        )}
+      </View>
+      {children}
+      {!!errorMessage && !isInFieldRow && <FieldError message={errorMessage} />}
+      {!!hint && !errorMessage && (
+        <Text variant="small" color="textSecondary">
+          {hint}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { gap: spacing.xs },
+  labels: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.sm,
+    marginBottom: 2,
+  },
+});

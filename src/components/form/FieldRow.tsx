@@ -1,0 +1,50 @@
+import { Children, createContext, type PropsWithChildren, type ReactNode } from 'react';
+import { useFormState, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { spacing } from '@/core/theme';
+
+import { FieldError } from './FieldError';
+
+export const IsInFieldRowContext = createContext(false);
+
+interface FieldRowProps<Values extends FieldValues> extends PropsWithChildren {
+  control: Control<Values>;
+  /** The children's field names. Their errors show under the row, at its full width. */
+  names: FieldPath<Values>[];
+  /** Fields wrap onto another line below this width, which grows with the text size. */
+  minFieldWidth?: number;
+}
+
+export function FieldRow<Values extends FieldValues>({
+  control,
+  names,
+  minFieldWidth = 88,
+  children,
+}: FieldRowProps<Values>): ReactNode {
+  const { fontScale } = useWindowDimensions();
+  const formState = useFormState({ control, name: names });
+  const messages = new Set(
+    names.flatMap((name) => control.getFieldState(name, formState).error?.message ?? []),
+  );
+  return (
+    <View style={styles.container}>
+      <View style={styles.row}>
+        <IsInFieldRowContext value>
+          {Children.map(children, (child) => (
+            <View style={[styles.cell, { flexBasis: minFieldWidth * fontScale }]}>{child}</View>
+          ))}
+        </IsInFieldRowContext>
+      </View>
+      {[...messages].map((message) => (
+        <FieldError key={message} message={message} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { gap: spacing.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, rowGap: spacing.lg },
+  cell: { flexGrow: 1, flexShrink: 1 },
+});

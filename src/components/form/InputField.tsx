@@ -1,0 +1,89 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import type { FieldValues, UseControllerReturn } from 'react-hook-form';
+import { StyleSheet, type TextInputProps } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
+
+import { spacing } from '@/core/theme';
+
+import { InputBox } from '../InputBox';
+import { Text } from '../Text';
+import { FieldFrame } from './FieldFrame';
+
+export interface InputOptions extends Pick<
+  TextInputProps,
+  | 'placeholder'
+  | 'autoFocus'
+  | 'autoCapitalize'
+  | 'multiline'
+  | 'keyboardType'
+  | 'onSubmitEditing'
+  | 'selectTextOnFocus'
+> {
+  /** A unit shown inside the box, after the value. */
+  suffix?: string;
+  /** The return key closes the keyboard instead of moving to the next text input. */
+  isLastInput?: boolean;
+}
+
+interface InputFieldProps<Values extends FieldValues> extends InputOptions, PropsWithChildren {
+  controller: UseControllerReturn<Values>;
+  label: string;
+  isRequired?: boolean;
+  hint?: string;
+  value: string;
+  onChangeText: (text: string) => void;
+}
+
+const NEXT_KEY_PROPS: TextInputProps = {
+  returnKeyType: 'next',
+  submitBehavior: 'submit',
+  onSubmitEditing: () => KeyboardController.setFocusTo('next'),
+};
+const DONE_KEY_PROPS: TextInputProps = { returnKeyType: 'done' };
+
+/** The framed text input under every typed field. `children` go between the box and its error. */
+export function InputField<Values extends FieldValues>({
+  controller,
+  label,
+  isRequired,
+  hint,
+  suffix,
+  isLastInput,
+  children,
+  ...inputProps
+}: InputFieldProps<Values>): ReactNode {
+  const { ref, onBlur } = controller.field;
+  const { error, isDirty } = controller.fieldState;
+  const returnKeyProps = isLastInput ? DONE_KEY_PROPS : NEXT_KEY_PROPS;
+  return (
+    <FieldFrame label={label} isRequired={isRequired} hint={hint} errorMessage={error?.message}>
+      <InputBox
+        ref={ref}
+        label={label}
+        accessibilityHint={error?.message ?? hint ?? suffix}
+        hasError={!!error}
+        // Passing through a field without typing is not yet an error.
+        onBlur={isDirty ? onBlur : undefined}
+        trailing={
+          !!suffix && (
+            <Text variant="small" color="textSecondary" numberOfLines={1} style={styles.suffix}>
+              {suffix}
+            </Text>
+          )
+        }
+        {...(!inputProps.multiline && returnKeyProps)}
+        {...inputProps}
+      />
+      {children}
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  suffix: {
+    maxWidth: '45%',
+    marginLeft: -spacing.md,
+    marginRight: spacing.sm,
+    pointerEvents: 'none',
+  },
+});

@@ -1,0 +1,67 @@
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useController, type FieldValues } from 'react-hook-form';
+
+import type { FieldProps } from './fieldProps';
+import { InputField, type InputOptions } from './InputField';
+
+/** The form value of text that does not parse. Every record schema refuses it as a wrong type. */
+interface UnparsedInput {
+  unparsedText: string;
+}
+
+export interface NumericFieldProps<Values extends FieldValues>
+  extends FieldProps<Values>, InputOptions, PropsWithChildren {}
+
+interface ParsedFieldProps<Values extends FieldValues, Value> extends NumericFieldProps<Values> {
+  parseText: (text: string) => Value | null;
+  formatValue: (value: Value) => string;
+  /** Returns a hint that says how the typed `text` was read, if it needs one. */
+  describeValue?: (value: Value, text: string) => string | undefined;
+}
+
+/**
+ * A text input whose form value is the parsed value: null when empty, `UnparsedInput` when invalid.
+ * A stored value is only formatted, never parsed back, so it cannot change unless the user types.
+ */
+export function ParsedField<Values extends FieldValues, Value extends string | number>({
+  control,
+  name,
+  hint,
+  parseText,
+  formatValue,
+  describeValue,
+  ...props
+}: ParsedFieldProps<Values, Value>): ReactNode {
+  const controller = useController({ control, name });
+  const value: Value | UnparsedInput | null = controller.field.value ?? null;
+  const [lastInput, setLastInput] = useState<{ text: string; value: Value | null }>();
+  // Typed text stays as typed, until something else (a preset, a draft) changes the value.
+  const typedInput = lastInput?.value === value && value !== null ? lastInput : undefined;
+
+  function getText(): string {
+    if (value === null) return '';
+    if (typeof value === 'object') return value.unparsedText;
+    return typedInput?.text ?? formatValue(value);
+  }
+
+  function handleChangeText(text: string): void {
+    const parsedValue = parseText(text);
+    setLastInput({ text, value: parsedValue });
+    controller.field.onChange(text.trim() === '' ? null : (parsedValue ?? { unparsedText: text }));
+  }
+
+  const description = typedInput?.value
+    ? describeValue?.(typedInput.value, typedInput.text)
+    : undefined;
+  return (
+    <InputField
+      controller={controller}
+      keyboardType="decimal-pad"
+      autoCapitalize="none"
+      hint={description ?? hint}
+      value={getText()}
+      onChangeText={handleChangeText}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,79 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { useEffect, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { radii, sizes, spacing } from '@/core/theme';
+import { hideSnackbar, useSnackbar } from '@/stores/snackbar';
+import { createThemedStyles } from '@/stores/theme';
+
+import { Icon } from '../Icon';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
+
+const MESSAGE_DURATION_MS = 4000;
+const LONG_MESSAGE_DURATION_MS = 8000;
+
+/** Renders the message given to `showSnackbar`. */
+export function SnackbarHost(): ReactNode {
+  const styles = useStyles();
+  const { message } = useSnackbar();
+
+  useEffect(() => {
+    if (!message) return;
+    const isLong = message.action !== undefined || message.isError;
+    const timeout = setTimeout(
+      hideSnackbar,
+      isLong ? LONG_MESSAGE_DURATION_MS : MESSAGE_DURATION_MS,
+    );
+    return () => clearTimeout(timeout);
+  }, [message]);
+
+  if (!message) return null;
+
+  const { text, action, isError } = message;
+  return (
+    <View role="status" style={[styles.snackbar, isError && styles.error]}>
+      {isError && <Icon icon={CircleAlert} color="background" />}
+      <Text variant="small" color="background" numberOfLines={5} style={styles.text}>
+        {text}
+      </Text>
+      {action && (
+        <Touchable
+          label={action.label}
+          style={styles.action}
+          onPress={() => {
+            hideSnackbar();
+            return action.onPress();
+          }}
+        >
+          <Text variant="smallStrong" color="background" style={styles.actionLabel}>
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  snackbar: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    marginHorizontal: spacing.lg,
+    marginVertical: spacing.xs,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.control,
+    backgroundColor: colors.text,
+  },
+  error: { backgroundColor: colors.danger },
+  text: { flex: 1, marginVertical: spacing.md },
+  action: {
+    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.lg,
+    marginRight: -spacing.lg,
+  },
+  actionLabel: { textDecorationLine: 'underline' },
+}));

@@ -1,0 +1,9 @@
+import { create } from 'zustand';
+
+/** An image that failed to load tries again when this changes. */
+export const usePhotoFileRevision = create<number>(() => 0);
+
+/** Call after adding files for photo rows that already existed. */
+export function reloadMissingPhotos(): void {
+  usePhotoFileRevision.setState((revision) => revision + 1);
+}

@@ -1,0 +1,20 @@
+import { AccessibilityInfo } from 'react-native';
+import { create } from 'zustand';
+
+interface SnackbarMessage {
+  text: string;
+  action?: { label: string; onPress: () => unknown };
+  isError?: boolean;
+}
+
+export const useSnackbar = create<{ message: SnackbarMessage | null }>(() => ({ message: null }));
+
+export function hideSnackbar(): void {
+  useSnackbar.setState({ message: null });
+}
+
+/** Shows `message` on whichever screen is focused, so it outlives the screen that raised it. */
+export function showSnackbar(message: SnackbarMessage): void {
+  useSnackbar.setState({ message });
+  AccessibilityInfo.announceForAccessibility(message.text);
+}
