@@ -1,0 +1,1 @@
+export { WorkEditorScreen as default } from '@/features/works/editor/WorkEditorScreen';

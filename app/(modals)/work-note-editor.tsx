@@ -1,0 +1,1 @@
+export { WorkNoteEditorScreen as default } from '@/features/works/notes/WorkNoteEditorScreen';

@@ -1,0 +1,4 @@
+export { RenderFailureScreen as ErrorBoundary } from '@/features/shell/FailureScreen';
+export { RootLayout as default } from '@/features/shell/RootLayout';
+
+export const unstable_settings = { anchor: '(tabs)' };

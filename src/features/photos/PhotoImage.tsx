@@ -1,0 +1,83 @@
+import { Image } from 'expo-image';
+import ImageOff from 'lucide-react-native/icons/image-off';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { Icon } from '@/components/Icon';
+import { Text } from '@/components/Text';
+import { radii, spacing } from '@/core/theme';
+import { useServices } from '@/services/services';
+import { usePhotoFileRevision } from '@/stores/photoFiles';
+import { createThemedStyles } from '@/stores/theme';
+
+import { WoodGrain } from './WoodGrain';
+
+interface PhotoImageProps {
+  /** Without one, the wood-grain drawing shows. */
+  fileUri: string | null | undefined;
+  stagedUri?: string;
+  /** Adds words to the missing-file placeholder. */
+  isLarge?: boolean;
+  /** Must give the image its size. */
+  style: StyleProp<ViewStyle>;
+}
+
+export function PhotoImage({ fileUri, stagedUri, isLarge, style }: PhotoImageProps): ReactNode {
+  const styles = useStyles();
+  const { photoStore } = useServices();
+  const revision = usePhotoFileRevision();
+  const [failure, setFailure] = useState<{ uri: string; revision: number }>();
+  const uri = stagedUri ?? (fileUri && photoStore.resolveUri(fileUri));
+
+  if (!uri)
+    return (
+      <View aria-hidden style={[styles.frame, style]}>
+        <WoodGrain />
+      </View>
+    );
+
+  // The failure is keyed by URI because a list reuses this component for other rows.
+  if (failure?.uri === uri && failure.revision === revision) {
+    return (
+      <View
+        accessible
+        role="img"
+        aria-label="Photo missing"
+        style={[styles.frame, !isLarge && styles.missing, style]}
+      >
+        <Icon icon={ImageOff} color="textSecondary" size={isLarge ? 28 : 20} />
+        {isLarge && (
+          <Text variant="small" color="textSecondary" isCentered style={styles.missingText}>
+            This photo isn’t on this phone
+          </Text>
+        )}
+      </View>
+    );
+  }
+
+  return (
+    <View style={[styles.frame, style]}>
+      <Image
+        source={{ uri }}
+        alt=""
+        recyclingKey={uri}
+        contentFit="cover"
+        cachePolicy="memory"
+        onError={() => setFailure({ uri, revision })}
+        style={StyleSheet.absoluteFill}
+      />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  frame: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: radii.photo,
+    backgroundColor: colors.surfaceMuted,
+  },
+  missing: { borderWidth: 1, borderStyle: 'dashed', borderColor: colors.borderInput },
+  missingText: { marginTop: spacing.xs, marginBottom: spacing.xxxl },
+}));

@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { useController, useFormContext, type FieldValues } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+
+import { FieldFrame } from '@/components/form/FieldFrame';
+import type { FieldProps } from '@/components/form/fieldProps';
+import { spacing } from '@/core/theme';
+
+import type { EditablePhoto } from './editablePhoto';
+import { PhotoGrid } from './PhotoGrid';
+import { PhotoSourceButtons } from './PhotoSourceButtons';
+import { RemovablePhoto } from './RemovablePhoto';
+import { usePhotoIntake } from './usePhotoIntake';
+
+/** The form value is an array of `EditablePhoto`. `limit` stops adding; an import may exceed it. */
+export function PhotoListField<Values extends FieldValues>({
+  control,
+  name,
+  label,
+  limit,
+}: FieldProps<Values> & { limit: number }): ReactNode {
+  const { getValues } = useFormContext<Values>();
+  const { field } = useController({ control, name });
+  const photos: EditablePhoto[] = field.value;
+  const intake = usePhotoIntake({
+    limit: limit - photos.length,
+    onPhoto: (photo) => field.onChange([...getValues(name), photo]),
+    getDraftValues: getValues,
+  });
+
+  return (
+    <FieldFrame
+      label={label}
+      hint={intake.isFull ? `Up to ${limit} photos. Remove one to add another.` : undefined}
+    >
+      <View style={styles.content}>
+        <PhotoSourceButtons intake={intake} />
+        {photos.length > 0 && (
+          <PhotoGrid columnCount={3}>
+            {photos.map((photo, index) => (
+              <RemovablePhoto
+                key={photo.id}
+                photo={photo}
+                removeLabel={`Remove photo ${index + 1}`}
+                onRemove={() => field.onChange(photos.filter(({ id }) => id !== photo.id))}
+              />
+            ))}
+          </PhotoGrid>
+        )}
+      </View>
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({ content: { gap: spacing.sm } });

@@ -1,0 +1,83 @@
+import Camera from 'lucide-react-native/icons/camera';
+import Images from 'lucide-react-native/icons/images';
+import type { ReactNode } from 'react';
+import { ActivityIndicator, View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { IconButton } from '@/components/IconButton';
+import { Text } from '@/components/Text';
+import { radii, sizes, spacing } from '@/core/theme';
+import { createThemedStyles, useTheme } from '@/stores/theme';
+
+import type { PhotoIntake } from './usePhotoIntake';
+
+interface PhotoSourceButtonsProps {
+  intake: PhotoIntake;
+  /** Makes the camera the screen's main action, for the action bar. */
+  isMainAction?: boolean;
+}
+
+/** The camera and library buttons, replaced by the progress while photos are being added. */
+export function PhotoSourceButtons({ intake, isMainAction }: PhotoSourceButtonsProps): ReactNode {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const { addPhotos, isFull, progress } = intake;
+  const camera = { label: 'Take photo', icon: Camera, onPress: () => addPhotos('camera') };
+  const library = {
+    label: 'Choose from library',
+    icon: Images,
+    onPress: () => addPhotos('library'),
+  };
+
+  if (progress) {
+    return (
+      <View
+        role="status"
+        aria-live="polite"
+        style={[styles.progress, isMainAction && styles.mainProgress]}
+      >
+        <ActivityIndicator aria-hidden color={colors.primary} />
+        <Text
+          variant="smallStrong"
+          color="primary"
+          isTabular
+          style={styles.progressText}
+        >{`Adding photo ${progress.number} of ${progress.total}`}</Text>
+      </View>
+    );
+  }
+  if (isMainAction) {
+    return (
+      <View style={styles.buttons}>
+        <Button {...camera} style={styles.mainButton} />
+        <IconButton {...library} isFilled style={styles.mainIconButton} />
+      </View>
+    );
+  }
+  return (
+    <View style={styles.buttons}>
+      <Button {...camera} variant="secondary" isDisabled={isFull} style={styles.button} />
+      <Button {...library} variant="secondary" isDisabled={isFull} style={styles.button} />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  button: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.xs },
+  mainButton: { flex: 1 },
+  mainIconButton: { width: sizes.mainAction, height: 'auto' },
+  progress: {
+    flexGrow: 1,
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    padding: spacing.sm,
+    borderRadius: radii.control,
+    backgroundColor: colors.primarySoft,
+  },
+  mainProgress: { minHeight: sizes.mainAction },
+  progressText: { flexShrink: 1 },
+}));

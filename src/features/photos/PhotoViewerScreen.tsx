@@ -1,0 +1,101 @@
+import { Stack, useLocalSearchParams } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import Check from 'lucide-react-native/icons/check';
+import ImageIcon from 'lucide-react-native/icons/image';
+import Share from 'lucide-react-native/icons/share';
+import Trash from 'lucide-react-native/icons/trash';
+import { useMemo, useState, type ReactNode } from 'react';
+
+import { Button } from '@/components/Button';
+import { IconButton } from '@/components/IconButton';
+import { goBack } from '@/components/screen/goBack';
+import { NotFoundScreen } from '@/components/screen/NotFoundScreen';
+import { Screen } from '@/components/screen/Screen';
+import type { Photo } from '@/db/schema';
+import { deletePhoto, getPhotoAlbum, setCoverPhoto } from '@/db/workPhotos';
+import { useServices } from '@/services/services';
+import { useDatabaseQuery, useDatabaseWrite } from '@/stores/database';
+import { confirmDeletion } from '@/stores/dialog';
+import { ColorSchemeContext } from '@/stores/theme';
+
+import { PhotoPager } from './PhotoPager';
+import { usePhotoWrite } from './usePhotoWrite';
+
+export function PhotoViewerScreen(): ReactNode {
+  const { photoId, ownerType, ownerId } = useLocalSearchParams<{
+    photoId: string;
+    ownerType: Photo['ownerType'];
+    ownerId: string;
+  }>();
+  const { fileExchange, photoStore } = useServices();
+  const write = useDatabaseWrite();
+  const writePhotos = usePhotoWrite();
+  const owner = useMemo(() => ({ ownerType, ownerId }), [ownerType, ownerId]);
+  const { photos, work } = useDatabaseQuery(getPhotoAlbum, owner);
+  const [pagerIndex, setPagerIndex] = useState(() => photos.findIndex(({ id }) => id === photoId));
+  const index = Math.min(pagerIndex, photos.length - 1);
+  const photo = photos[index];
+  if (!photo) return <NotFoundScreen noun="photo" />;
+
+  const isCover = work?.coverPhotoId === photo.id;
+  const deleteCurrentPhoto = async (): Promise<void> => {
+    await writePhotos((database, { now }) => deletePhoto(database, photo, now));
+    if (photos.length === 1) goBack();
+  };
+
+  return (
+    <ColorSchemeContext value="dark">
+      {/* The iOS back gesture would take the swipe to the previous photo. */}
+      <Stack.Screen options={{ gestureEnabled: false }} />
+      <StatusBar style="light" />
+      <Screen
+        kind="detail"
+        title={photos.length > 1 ? `${index + 1} of ${photos.length}` : 'Photo'}
+        actions={
+          <>
+            <IconButton
+              label="Share"
+              icon={Share}
+              disabled={!photoStore.hasFile(photo.fileUri)}
+              onPress={() =>
+                fileExchange.shareFile(photoStore.resolveUri(photo.fileUri), 'image/jpeg')
+              }
+            />
+            <IconButton
+              label="Delete photo"
+              icon={Trash}
+              onPress={() =>
+                confirmDeletion(
+                  'photo',
+                  'It will be removed from Kerfbook for good. Backups don’t contain photos.',
+                  deleteCurrentPhoto,
+                )
+              }
+            />
+          </>
+        }
+        footer={
+          work && (
+            <Button
+              variant="secondary"
+              icon={isCover ? Check : ImageIcon}
+              label={isCover ? 'This is the cover' : 'Set as cover'}
+              isDisabled={isCover}
+              onPress={() =>
+                write((database, { now }) => setCoverPhoto(database, work.id, photo.id, now))
+              }
+            />
+          )
+        }
+      >
+        {/* The pager keeps its own scroll offset, so a deletion remounts it. */}
+        <PhotoPager
+          key={photos.length}
+          photos={photos}
+          initialIndex={index}
+          onIndexChange={setPagerIndex}
+        />
+      </Screen>
+    </ColorSchemeContext>
+  );
+}

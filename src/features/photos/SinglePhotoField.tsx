@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+import { useController, useFormContext, type FieldValues } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+
+import type { FieldProps } from '@/components/form/fieldProps';
+import { sizes, spacing } from '@/core/theme';
+
+import type { EditablePhoto } from './editablePhoto';
+import { PhotoImage } from './PhotoImage';
+import { PhotoSourceButtons } from './PhotoSourceButtons';
+import { RemovablePhoto } from './RemovablePhoto';
+import { usePhotoIntake } from './usePhotoIntake';
+
+const PREVIEW_SIZE = 2 * sizes.touchTarget + spacing.sm;
+
+interface SinglePhotoFieldProps<Values extends FieldValues> extends Pick<
+  FieldProps<Values>,
+  'control' | 'name'
+> {
+  /** A saved photo to show while the value is null. The field cannot remove it. */
+  fallbackFileUri?: string;
+}
+
+/** The form value is an `EditablePhoto` or null. A new photo replaces the current one. */
+export function SinglePhotoField<Values extends FieldValues>({
+  control,
+  name,
+  fallbackFileUri,
+}: SinglePhotoFieldProps<Values>): ReactNode {
+  const { getValues } = useFormContext<Values>();
+  const { field } = useController({ control, name });
+  const photo: EditablePhoto | null = field.value;
+  const intake = usePhotoIntake({ limit: 1, onPhoto: field.onChange, getDraftValues: getValues });
+
+  return (
+    <View style={styles.field}>
+      <View style={styles.preview}>
+        {photo ? (
+          <RemovablePhoto
+            photo={photo}
+            removeLabel="Remove photo"
+            onRemove={() => field.onChange(null)}
+          />
+        ) : (
+          <PhotoImage fileUri={fallbackFileUri} style={styles.preview} />
+        )}
+      </View>
+      <View style={styles.buttons}>
+        <PhotoSourceButtons intake={intake} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { flexDirection: 'row', gap: spacing.md },
+  preview: { width: PREVIEW_SIZE, height: PREVIEW_SIZE },
+  buttons: { flex: 1, justifyContent: 'center' },
+});

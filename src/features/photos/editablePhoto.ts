@@ -1,0 +1,23 @@
+import * as z from 'zod';
+
+import { photoFieldsSchema } from '@/core/records/photo';
+import type { PhotoChanges } from '@/db/photos';
+
+/** A photo in a form. Until the form is saved, a new one exists only at `stagedUri`. */
+export const editablePhotoSchema = photoFieldsSchema.extend({
+  id: z.string(),
+  stagedUri: z.string().optional(),
+});
+
+export type EditablePhoto = z.output<typeof editablePhotoSchema>;
+
+export function getPhotoChanges(
+  savedPhotos: EditablePhoto[],
+  editedPhotos: EditablePhoto[],
+): PhotoChanges {
+  const editedIds = editedPhotos.map((photo) => photo.id);
+  return {
+    addedPhotos: editedPhotos.filter((photo) => photo.stagedUri),
+    removedPhotoIds: savedPhotos.map((photo) => photo.id).filter((id) => !editedIds.includes(id)),
+  };
+}

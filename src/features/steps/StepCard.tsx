@@ -1,0 +1,132 @@
+import { router } from 'expo-router';
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import GripVertical from 'lucide-react-native/icons/grip-vertical';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Card } from '@/components/Card';
+import { ExpandableText } from '@/components/ExpandableText';
+import { IconButton } from '@/components/IconButton';
+import { NumberMarker } from '@/components/NumberMarker';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { joinDetails } from '@/core/formatter';
+import { sizes, spacing } from '@/core/theme';
+import type { StepWithPhotos } from '@/db/steps';
+import { PhotoThumbnails } from '@/features/photos/PhotoThumbnails';
+import { confirmDeletion, showMenu } from '@/stores/dialog';
+import { useFormatter } from '@/stores/formatter';
+import { createThemedStyles } from '@/stores/theme';
+
+import { useStepDeletion } from './useStepDeletion';
+
+interface StepCardProps {
+  step: StepWithPhotos;
+  index: number;
+  isLast: boolean;
+  isDragging: boolean;
+  onDragStart: () => void;
+  onMove: (fromIndex: number, toIndex: number) => void;
+}
+
+export function StepCard({
+  step,
+  index,
+  isLast,
+  isDragging,
+  onDragStart,
+  onMove,
+}: StepCardProps): ReactNode {
+  const styles = useStyles();
+  const { formatDateTime } = useFormatter();
+  const deletion = useStepDeletion();
+  const timeText = step.at && formatDateTime(step.at);
+
+  function openEditor(): void {
+    router.navigate({ pathname: '/step-editor', params: { workId: step.workId, stepId: step.id } });
+  }
+
+  function openMenu(): void {
+    showMenu({
+      title: `Step ${index + 1}: ${step.title}`,
+      items: [
+        {
+          label: 'Move up',
+          icon: ArrowUp,
+          isDisabled: index === 0,
+          onPress: () => onMove(index, index - 1),
+        },
+        {
+          label: 'Move down',
+          icon: ArrowDown,
+          isDisabled: isLast,
+          onPress: () => onMove(index, index + 1),
+        },
+        { label: 'Edit step', icon: Pencil, onPress: openEditor },
+        {
+          label: 'Delete step',
+          icon: Trash,
+          isDestructive: true,
+          onPress: () =>
+            confirmDeletion('step', deletion.getMessage(step), () => deletion.onDelete(step)),
+        },
+      ],
+    });
+  }
+
+  return (
+    <View style={styles.row}>
+      <View style={styles.rail}>
+        <NumberMarker number={index + 1} />
+        {!isLast && !isDragging && <View style={styles.railLine} />}
+      </View>
+      <Card style={[styles.card, isDragging && styles.dragging]}>
+        <View style={styles.header}>
+          <Touchable
+            label={joinDetails([`Step ${index + 1}: ${step.title}`, timeText])}
+            accessibilityHint="Opens the step for editing"
+            onPress={openEditor}
+            style={styles.titles}
+          >
+            <Text variant="bodyStrong">{step.title}</Text>
+            {!!timeText && (
+              <Text variant="small" color="textSecondary">
+                {timeText}
+              </Text>
+            )}
+          </Touchable>
+          {/* Dragging the handle moves the step; a tap or a screen reader opens the same moves as a menu. */}
+          <IconButton
+            label={`Move ${step.title}`}
+            icon={GripVertical}
+            color="textSecondary"
+            onPressIn={onDragStart}
+            onPress={openMenu}
+          />
+        </View>
+        {step.description.trim() !== '' && (
+          <ExpandableText text={step.description} variant="small" />
+        )}
+        {step.photos.length > 0 && (
+          <View style={styles.photos}>
+            <PhotoThumbnails photos={step.photos} columnCount={4} />
+          </View>
+        )}
+      </Card>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  row: { flexDirection: 'row', gap: spacing.md, paddingHorizontal: spacing.lg },
+  rail: { alignItems: 'center' },
+  railLine: { flex: 1, width: 1, marginVertical: spacing.xs, backgroundColor: colors.border },
+  card: { flex: 1, gap: spacing.xs, marginBottom: spacing.md, padding: spacing.md },
+  dragging: { borderColor: colors.primary, backgroundColor: colors.primarySoft },
+  header: { flexDirection: 'row', marginRight: -spacing.md, marginVertical: -2 },
+  titles: { flex: 1, minHeight: sizes.touchTarget, justifyContent: 'center' },
+  photos: { marginTop: spacing.xs },
+}));

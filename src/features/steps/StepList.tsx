@@ -1,0 +1,63 @@
+import type { ReactElement, ReactNode } from 'react';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
+import DraggableFlatList from 'react-native-draggable-flatlist';
+
+import { sizes, spacing } from '@/core/theme';
+import { moveStep, type StepWithPhotos } from '@/db/steps';
+import { playDragHaptic } from '@/services/haptics';
+import { useDatabaseWrite } from '@/stores/database';
+import { runUserAction } from '@/stores/runUserAction';
+
+import { StepCard } from './StepCard';
+
+// Outside the handles' column the drag gesture would block scrolling and the back swipe.
+const HANDLE_COLUMN = { right: 0, width: spacing.lg + sizes.touchTarget };
+const DRAG_ACTIVATION_DISTANCE = 8;
+
+interface StepListProps {
+  workId: string;
+  steps: StepWithPhotos[];
+  header: ReactElement;
+  footer: ReactElement;
+}
+
+/**
+ * The numbered steps, reordered by drag. It scrolls the whole screen through `header` and `footer`,
+ * because the library's nestable list does not work on the new architecture.
+ */
+export function StepList({ workId, steps, header, footer }: StepListProps): ReactNode {
+  const write = useDatabaseWrite();
+
+  function handleMove(fromIndex: number, toIndex: number): void {
+    if (fromIndex === toIndex) return;
+    write((database, { now }) => moveStep(database, workId, fromIndex, toIndex, now));
+    AccessibilityInfo.announceForAccessibility(`Now step ${toIndex + 1} of ${steps.length}`);
+  }
+
+  return (
+    <DraggableFlatList
+      data={steps}
+      keyExtractor={(step) => step.id}
+      activationDistance={DRAG_ACTIVATION_DISTANCE}
+      dragHitSlop={steps.length > 0 ? HANDLE_COLUMN : { ...HANDLE_COLUMN, width: 0 }}
+      onDragBegin={playDragHaptic}
+      onPlaceholderIndexChange={playDragHaptic}
+      onDragEnd={({ from, to }) => runUserAction(() => handleMove(from, to))}
+      containerStyle={styles.list}
+      ListHeaderComponent={header}
+      ListFooterComponent={footer}
+      renderItem={({ item, drag, isActive }) => (
+        <StepCard
+          step={item}
+          index={steps.indexOf(item)}
+          isLast={item === steps.at(-1)}
+          isDragging={isActive}
+          onDragStart={drag}
+          onMove={handleMove}
+        />
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ list: { flex: 1 } });

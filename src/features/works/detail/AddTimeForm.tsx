@@ -1,0 +1,91 @@
+import { Decimal } from 'decimal.js';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import * as z from 'zod';
+
+import { Button } from '@/components/Button';
+import { HoursField } from '@/components/form/numericFields';
+import { useEditorForm } from '@/components/form/useEditorForm';
+import { hoursSchema, MAX_HOURS_MESSAGE } from '@/core/records/work';
+import { sizes, spacing } from '@/core/theme';
+import type { Work } from '@/db/schema';
+import { useFormatter } from '@/stores/formatter';
+import { runUserAction } from '@/stores/runUserAction';
+
+import { useUndoableWorkUpdate } from './useUndoableWorkUpdate';
+
+const PRESETS = [
+  { label: '15 minutes', hours: '0.25' },
+  { label: '30 minutes', hours: '0.5' },
+  { label: '1 hour', hours: '1' },
+];
+
+interface AddTimeFormProps {
+  work: Work;
+  closeSheet: (afterClose: () => void) => void;
+}
+
+export function AddTimeForm({ work, closeSheet }: AddTimeFormProps): ReactNode {
+  const { formatNumber } = useFormatter();
+  const updateWork = useUndoableWorkUpdate(work.id);
+  const getTotalHours = (addedHours: string | null): string =>
+    Decimal.add(work.hours, addedHours ?? 0).toFixed();
+  const addedHoursSchema = hoursSchema
+    .nullable()
+    .refine((hours) => Number(hours) > 0, 'Enter the time to add, like 1.5 or 1:30.')
+    .refine((hours) => hoursSchema.safeParse(getTotalHours(hours)).success, MAX_HOURS_MESSAGE);
+  const { control, handleSubmit, setValue } = useEditorForm(z.object({ hours: addedHoursSchema }), {
+    hours: null,
+  });
+
+  const submitForm = handleSubmit(({ hours }) => {
+    const totalHours = getTotalHours(hours);
+    closeSheet(() =>
+      updateWork({
+        fields: { hours: totalHours },
+        previousFields: { hours: work.hours },
+        message: `Added ${formatNumber(Number(hours))} h. Total ${formatNumber(totalHours)} h.`,
+      }),
+    );
+  });
+
+  function submitPreset(hours: string): Promise<void> {
+    setValue('hours', hours);
+    return submitForm();
+  }
+
+  return (
+    <>
+      <View style={styles.presets}>
+        {PRESETS.map(({ label, hours }) => (
+          <Button
+            key={label}
+            variant="secondary"
+            label={label}
+            onPress={() => submitPreset(hours)}
+            style={styles.preset}
+          />
+        ))}
+      </View>
+      <HoursField
+        control={control}
+        name="hours"
+        label="Another amount"
+        placeholder={`${formatNumber(2.5)} or 2:30`}
+        isLastInput
+        onSubmitEditing={() => runUserAction(submitForm)}
+      />
+      <Button label="Add" onPress={submitForm} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  presets: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  preset: {
+    flexGrow: 1,
+    minWidth: '30%',
+    minHeight: sizes.mainAction,
+    paddingHorizontal: spacing.xs,
+  },
+});

@@ -1,0 +1,64 @@
+import { router } from 'expo-router';
+import CopyPlus from 'lucide-react-native/icons/copy-plus';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactNode } from 'react';
+
+import { IconButton } from '@/components/IconButton';
+import { goBack } from '@/components/screen/goBack';
+import { copyWorkPlan } from '@/db/copyWorkPlan';
+import type { Work } from '@/db/schema';
+import { useDatabaseWrite } from '@/stores/database';
+import { confirmDeletion, showMenu } from '@/stores/dialog';
+import { showSnackbar } from '@/stores/snackbar';
+
+import { clearWorkFilters } from '../list/workListState';
+import { useWorkDeletion } from '../useWorkDeletion';
+import { getWorkHref } from '../workRoutes';
+
+/** The header buttons of Work detail. */
+export function WorkActions({ work }: { work: Work }): ReactNode {
+  const write = useDatabaseWrite();
+  const deletion = useWorkDeletion();
+
+  function copyWork(): void {
+    const copyId = write((database, context) => copyWorkPlan(database, work, context));
+    clearWorkFilters();
+    router.push(getWorkHref(copyId));
+    showSnackbar({
+      text: 'A new build is planned, with the same steps, materials and improvements.',
+    });
+  }
+
+  async function deleteWork(): Promise<void> {
+    await deletion.onDelete(work);
+    goBack();
+  }
+
+  function openMenu(): void {
+    showMenu({
+      title: work.title,
+      items: [
+        { label: 'Build again', icon: CopyPlus, onPress: copyWork },
+        {
+          label: 'Delete work',
+          icon: Trash,
+          isDestructive: true,
+          onPress: () => confirmDeletion('work', deletion.getMessage(work), deleteWork),
+        },
+      ],
+    });
+  }
+
+  return (
+    <>
+      <IconButton
+        label="Edit work"
+        icon={Pencil}
+        onPress={() => router.navigate({ pathname: '/work-editor', params: { workId: work.id } })}
+      />
+      <IconButton label="More actions" icon={Ellipsis} onPress={openMenu} />
+    </>
+  );
+}

@@ -1,0 +1,78 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { joinDetails } from '@/core/formatter';
+import { spacing, toTransparent } from '@/core/theme';
+import type { WorkDetail } from '@/db/works';
+import { openPhotoViewer } from '@/features/photos/openPhotoViewer';
+import { PhotoImage } from '@/features/photos/PhotoImage';
+import { useFormatter } from '@/stores/formatter';
+import { useTheme } from '@/stores/theme';
+
+const HEIGHT_TO_WIDTH_RATIO = { withPhoto: 0.62, withoutPhoto: 0.4 };
+const LONG_TITLE_LENGTH = 48;
+
+/** The photo header: the title and dimensions over the cover, or over wood grain without one. */
+export function WorkCover({ work }: { work: WorkDetail }): ReactNode {
+  const { colors } = useTheme();
+  const { width } = useWindowDimensions();
+  const { formatDimensions } = useFormatter();
+  const { title, coverPhoto } = work;
+  const subtitle = joinDetails([
+    work.categoryName,
+    formatDimensions({ long: work.lengthMm, wide: work.widthMm, high: work.heightMm }),
+  ]);
+  const scrimColor = coverPhoto ? colors.photoScrim : colors.surfaceMuted;
+  const textColor = coverPhoto ? 'onPhoto' : 'text';
+
+  return (
+    <View
+      style={[
+        styles.cover,
+        {
+          minHeight: Math.round(
+            width * HEIGHT_TO_WIDTH_RATIO[coverPhoto ? 'withPhoto' : 'withoutPhoto'],
+          ),
+        },
+      ]}
+    >
+      <PhotoImage
+        fileUri={coverPhoto?.fileUri}
+        isLarge
+        style={[StyleSheet.absoluteFill, styles.image]}
+      />
+      {coverPhoto && (
+        <Touchable
+          label="View cover photo"
+          onPress={() => openPhotoViewer(coverPhoto)}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+      <LinearGradient colors={[toTransparent(scrimColor), scrimColor]} style={styles.scrimEdge} />
+      <View style={[styles.titles, { backgroundColor: scrimColor }]}>
+        <Text
+          role="heading"
+          variant={title.length > LONG_TITLE_LENGTH ? 'heading' : 'title'}
+          color={textColor}
+        >
+          {title}
+        </Text>
+        {subtitle !== '' && (
+          <Text variant="small" color={textColor}>
+            {subtitle}
+          </Text>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  cover: { justifyContent: 'flex-end' },
+  image: { borderRadius: 0 },
+  scrimEdge: { height: spacing.xxxl, pointerEvents: 'none' },
+  titles: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md, pointerEvents: 'none' },
+});

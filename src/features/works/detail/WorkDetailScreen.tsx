@@ -1,0 +1,63 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useDraft } from '@/components/form/useDraft';
+import { NotFoundScreen } from '@/components/screen/NotFoundScreen';
+import { Screen } from '@/components/screen/Screen';
+import { SectionTabs } from '@/components/SectionTabs';
+import { spacing } from '@/core/theme';
+import { addGalleryPhoto } from '@/db/workPhotos';
+import { getWorkDetail } from '@/db/works';
+import { usePhotoIntake } from '@/features/photos/usePhotoIntake';
+import { usePhotoWrite } from '@/features/photos/usePhotoWrite';
+import { StepList } from '@/features/steps/StepList';
+import { useDatabaseQuery } from '@/stores/database';
+
+import { WorkActions } from './WorkActions';
+import { WorkCover } from './WorkCover';
+import { WorkFacts } from './WorkFacts';
+import { getWorkSections, type WorkSectionName } from './workSections';
+import { WorkStatusBar } from './WorkStatusBar';
+
+export function WorkDetailScreen(): ReactNode {
+  const { workId } = useLocalSearchParams<{ workId: string }>();
+  const work = useDatabaseQuery(getWorkDetail, workId);
+  const writePhotos = usePhotoWrite();
+  const [sectionName, setSectionName] = useState<WorkSectionName>('steps');
+  const galleryIntake = usePhotoIntake({
+    limit: Infinity,
+    onPhoto: (photo) =>
+      writePhotos((database, { now }) => addGalleryPhoto(database, workId, photo, now), [photo]),
+  });
+  // This screen has a draft only while the gallery's picker is open.
+  useDraft(() => setSectionName('photos'));
+  if (!work) return <NotFoundScreen noun="work" />;
+
+  const sections = getWorkSections(work, galleryIntake);
+  const section = sections.find(({ value }) => value === sectionName);
+  return (
+    <Screen kind="detail" actions={<WorkActions work={work} />} footer={section?.action}>
+      <StepList
+        workId={workId}
+        steps={sectionName === 'steps' ? work.steps : []}
+        header={
+          <>
+            <WorkCover work={work} />
+            <View style={styles.summary}>
+              <WorkStatusBar work={work} />
+              <WorkFacts work={work} />
+              <SectionTabs tabs={sections} value={sectionName} onChange={setSectionName} />
+            </View>
+          </>
+        }
+        footer={<View style={styles.section}>{section?.content}</View>}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  section: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+});

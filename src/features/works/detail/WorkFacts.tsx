@@ -1,0 +1,66 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '@/components/Card';
+import { ExpandableText } from '@/components/ExpandableText';
+import { FactGrid, type Fact } from '@/components/FactGrid';
+import { Text } from '@/components/Text';
+import type { Formatter } from '@/core/formatter';
+import { spacing } from '@/core/theme';
+import type { Work } from '@/db/schema';
+import { useFormatter } from '@/stores/formatter';
+
+import { DISPOSITION_LABELS } from '../workLabels';
+
+const LONG_RECIPIENT_LENGTH = 20;
+
+function getDispositionFact(
+  { disposition, salePrice, recipient }: Work,
+  formatter: Formatter,
+): Fact {
+  if (salePrice !== null) return { label: 'Sold for', value: formatter.formatMoney(salePrice) };
+  if (recipient !== null)
+    return {
+      label: 'Gifted to',
+      value: recipient,
+      isFullWidth: recipient.length > LONG_RECIPIENT_LENGTH,
+    };
+  return {
+    label: 'Where it went',
+    value: disposition === 'none' ? null : DISPOSITION_LABELS[disposition],
+  };
+}
+
+export function WorkFacts({ work }: { work: Work }): ReactNode {
+  const formatter = useFormatter();
+  const { formatDate, formatNumber } = formatter;
+  return (
+    <Card style={styles.card}>
+      <FactGrid
+        facts={[
+          { label: 'Hours', value: formatNumber(work.hours) },
+          {
+            label: 'Difficulty',
+            value: work.difficulty === null ? null : `${work.difficulty} of 5`,
+          },
+          {
+            label: work.status === 'planned' ? 'Start date' : 'Started',
+            value: work.startDate && formatDate(work.startDate),
+          },
+          { label: 'Finish date', value: work.finishDate && formatDate(work.finishDate) },
+          getDispositionFact(work, formatter),
+        ]}
+      />
+      {work.notes.trim() !== '' && (
+        <View>
+          <Text variant="small" color="textSecondary">
+            Notes
+          </Text>
+          <ExpandableText text={work.notes} />
+        </View>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ card: { gap: spacing.md, paddingVertical: spacing.md } });

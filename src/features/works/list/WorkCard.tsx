@@ -1,0 +1,77 @@
+import { router } from 'expo-router';
+import Clock from 'lucide-react-native/icons/clock';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Badge } from '@/components/Badge';
+import { TouchableCard } from '@/components/Card';
+import { Icon } from '@/components/Icon';
+import { Text } from '@/components/Text';
+import { joinDetails } from '@/core/formatter';
+import { spacing } from '@/core/theme';
+import type { WorkSummary } from '@/db/workSummaries';
+import { PhotoImage } from '@/features/photos/PhotoImage';
+import { useFormatter } from '@/stores/formatter';
+
+import { STATUS_LABELS, STATUS_TONES } from '../workLabels';
+import { getWorkHref } from '../workRoutes';
+
+export function WorkCard({ work }: { work: WorkSummary }): ReactNode {
+  const { formatCount, formatNumber } = useFormatter();
+  const hours = Number(work.hours);
+  return (
+    <TouchableCard
+      label={joinDetails([
+        work.title,
+        work.categoryName,
+        STATUS_LABELS[work.status],
+        formatCount(hours, 'hour'),
+      ])}
+      onPress={() => router.navigate(getWorkHref(work.id))}
+      style={styles.card}
+    >
+      <PhotoImage fileUri={work.coverFileUri} style={styles.cover} />
+      <View style={styles.content}>
+        <View>
+          <Text variant="heading" numberOfLines={2}>
+            {work.title}
+          </Text>
+          <Text variant="small" color="textSecondary" numberOfLines={1}>
+            {work.categoryName ?? 'Uncategorised'}
+          </Text>
+        </View>
+        <View style={styles.summary}>
+          <Badge label={STATUS_LABELS[work.status]} tone={STATUS_TONES[work.status]} />
+          <View style={styles.hours}>
+            <Icon icon={Clock} color="textSecondary" size={16} />
+            <Text
+              variant="small"
+              color="textSecondary"
+              isTabular
+            >{`${formatNumber(hours)} h`}</Text>
+          </View>
+        </View>
+      </View>
+    </TouchableCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', gap: spacing.md, padding: spacing.sm },
+  cover: { width: 96, minHeight: 96 },
+  content: {
+    flex: 1,
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingRight: spacing.xs,
+    paddingVertical: spacing.xs,
+  },
+  summary: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.xs,
+  },
+  hours: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+});

@@ -1,0 +1,35 @@
+import type { WorkStatus } from '@/core/records/work';
+import type { WorkSummary } from '@/db/workSummaries';
+
+export type WorkSort = 'updated' | 'started';
+
+export interface WorkFilters {
+  /** Undefined matches every status. */
+  status: WorkStatus | undefined;
+  /** Undefined matches every work, and null matches uncategorised works. */
+  categoryId: string | null | undefined;
+  sort: WorkSort;
+}
+
+export function getWorkSearchText(work: WorkSummary): string {
+  return work.title;
+}
+
+/** Latest first; works that have not started come last. */
+function compareStartDates(first: WorkSummary, second: WorkSummary): number {
+  if (first.startDate === second.startDate) return 0;
+  return (first.startDate ?? '') > (second.startDate ?? '') ? -1 : 1;
+}
+
+/** `works` must be in order of last activity, as `listWorkSummaries` returns them. */
+export function filterWorks(
+  works: WorkSummary[],
+  { status, categoryId, sort }: WorkFilters,
+): WorkSummary[] {
+  const matchingWorks = works.filter(
+    (work) =>
+      (status === undefined || work.status === status) &&
+      (categoryId === undefined || work.categoryId === categoryId),
+  );
+  return sort === 'started' ? matchingWorks.sort(compareStartDates) : matchingWorks;
+}
