@@ -1,0 +1,17 @@
+import { App } from '@/App';
+import type { Services } from '@/services/services';
+import { registerRootComponent } from 'expo';
+import { Platform } from 'react-native';
+
+
+// Each side is imported on demand: device modules throw in a browser, and the reverse.
+async function createServices(): Promise<Services> {
+  if (Platform.OS === 'web') {
+    const { createBrowserServices } = await import('./browser/createBrowserServices');
+    return createBrowserServices();
+  }
+  const { createDeviceServices } = await import('@/services/device/createDeviceServices');
+  return createDeviceServices();
+}
+
+registerRootComponent(() => <App createServices={createServices} />);

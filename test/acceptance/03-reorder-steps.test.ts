@@ -1,0 +1,24 @@
+import { act, screen } from 'expo-router/testing-library';
+import DraggableFlatList from 'react-native-draggable-flatlist';
+
+import { createFakeServices } from '../fakes/createFakeServices';
+import { getControlNames } from '../support/actions';
+import { insertStep, insertWork } from '../support/records';
+import { renderApp, restartApp } from '../support/renderApp';
+
+test('dropping step 3 at index 0 persists the order across a restart', async () => {
+  const services = await createFakeServices();
+  const work = insertWork(services.database);
+  ['Mill', 'Glue', 'Sand'].forEach((title, order) =>
+    insertStep(services.database, { workId: work.id, title, order }),
+  );
+  await renderApp(services, `/works/${work.id}`);
+
+  // Jest has no layout to drag through; test/e2e/works.spec.ts performs the gesture.
+  await act(async () =>
+    screen.UNSAFE_getByType(DraggableFlatList).props.onDragEnd({ from: 2, to: 0 }),
+  );
+  await restartApp(services, `/works/${work.id}`);
+
+  expect(getControlNames(/^Step \d/)).toEqual(['Step 1: Sand', 'Step 2: Mill', 'Step 3: Glue']);
+});

@@ -1,0 +1,3 @@
+export function createFakeScheduler() {
+  return { getPermission: async () => ({ isAllowed: true, canPrompt: false }) };
+}
