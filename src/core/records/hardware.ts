@@ -1,1 +1,36 @@
+import * as z from 'zod';
+
+import {
+  allowEmpty,
+  longTextSchema,
+  priceSchema,
+  quantitySchema,
+  requireName,
+  shortTextSchema,
+} from './fields';
+
 export const HARDWARE_CATEGORIES = ['screws', 'glue', 'finish', 'abrasive', 'other'] as const;
+
+export type HardwareCategory = (typeof HARDWARE_CATEGORIES)[number];
+
+export const hardwareFieldsSchema = z.object({
+  name: requireName('Give this item a name.'),
+  category: z.enum(HARDWARE_CATEGORIES),
+  quantity: quantitySchema,
+  unit: shortTextSchema,
+  unitPrice: allowEmpty(priceSchema),
+  lowStock: allowEmpty(quantitySchema),
+  notes: longTextSchema,
+});
+
+export type HardwareFields = z.output<typeof hardwareFieldsSchema>;
+
+export const EMPTY_HARDWARE_FIELDS: HardwareFields = {
+  name: '',
+  category: 'other',
+  quantity: 1,
+  unit: '',
+  unitPrice: null,
+  lowStock: null,
+  notes: '',
+};
