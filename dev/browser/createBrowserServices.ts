@@ -1,5 +1,6 @@
 import type { Services } from '@/services/services';
 
+import { loadSampleWorkshop } from '../sample/loadSampleWorkshop';
 import { openBrowserDatabase } from './browserDatabase';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { createBrowserFileExchange } from './browserFileExchange';
@@ -11,6 +12,7 @@ export async function createBrowserServices(): Promise<Services> {
   const parameters = new URLSearchParams(window.location.search);
   const database = await openBrowserDatabase();
   const photoStore = await openBrowserPhotoStore();
+  if (parameters.has('sample')) await loadSampleWorkshop(database);
   return {
     database,
     photoStore,

@@ -1,0 +1,143 @@
+import { toPhotoFileUri } from '@/core/records/photo';
+import type { Database, WriteContext } from '@/db/database';
+import { saveRecord } from '@/db/records';
+import * as schema from '@/db/schema';
+
+import { earlierWorks } from './earlierWorks';
+import { recentWorks } from './recentWorks';
+import { getPastDate, getPastInstant } from './relativeDates';
+import { sampleHardware, sampleTimbers } from './sampleMaterials';
+import { sampleTools, sampleWorkshopNotes } from './sampleTools';
+import type { SampleMaterialUse, SampleWork } from './sampleWork';
+
+const PHOTO_SIZE = { width: 1200, height: 900 };
+
+interface SampleContext {
+  database: Database;
+  createId: () => string;
+  /** Returns the same id for every call with `key`, so that records can refer to each other. */
+  getId: (key: string) => string;
+}
+
+function insertPhotos(
+  { database, getId }: SampleContext,
+  owner: Pick<schema.Photo, 'ownerType' | 'ownerId'>,
+  daysAgo: number,
+  photoNames: string[] = [],
+): void {
+  for (const [order, name] of photoNames.entries()) {
+    const fields = { ...owner, ...PHOTO_SIZE, order, fileUri: toPhotoFileUri(`${name}.jpg`) };
+    saveRecord(database, schema.photos, getId(name), fields, getPastInstant(daysAgo));
+  }
+}
+
+function insertMaterials({ database, getId }: SampleContext): void {
+  for (const [key, { sizeMm, boughtDaysAgo, ...timber }] of Object.entries(sampleTimbers)) {
+    const [thicknessMm, widthMm, lengthMm] = sizeMm;
+    const purchaseDate = getPastDate(boughtDaysAgo);
+    const fields = { notes: '', ...timber, thicknessMm, widthMm, lengthMm, purchaseDate };
+    saveRecord(database, schema.timbers, getId(key), fields, getPastInstant(boughtDaysAgo));
+  }
+  for (const [key, item] of Object.entries(sampleHardware)) {
+    saveRecord(database, schema.hardware, getId(key), { notes: '', ...item }, getPastInstant(60));
+  }
+}
+
+function toMaterialUseFields(
+  { getId }: SampleContext,
+  use: SampleMaterialUse,
+): Pick<schema.MaterialUse, 'amount' | 'unit'> & Partial<schema.MaterialUse> {
+  const { amount } = use;
+  if ('timber' in use) {
+    return { amount, timberId: getId(use.timber), unit: sampleTimbers[use.timber].unit };
+  }
+  if ('hardware' in use) {
+    return { amount, hardwareId: getId(use.hardware), unit: sampleHardware[use.hardware].unit };
+  }
+  return use;
+}
+
+function insertWorkChildren(context: SampleContext, workId: string, work: SampleWork): void {
+  const { database, createId } = context;
+  for (const [order, { daysAgo, photoNames, ...step }] of (work.steps ?? []).entries()) {
+    const stepId = createId();
+    const at = getPastInstant(daysAgo);
+    saveRecord(database, schema.steps, stepId, { ...step, workId, order, at }, at);
+    insertPhotos(context, { ownerType: 'step', ownerId: stepId }, daysAgo, photoNames);
+  }
+  const createdAt = getPastInstant(work.createdDaysAgo);
+  for (const use of work.materialUses ?? []) {
+    const fields = { ...toMaterialUseFields(context, use), workId };
+    saveRecord(database, schema.materialUses, createId(), fields, createdAt);
+  }
+  for (const { daysAgo, ...note } of work.workNotes ?? []) {
+    const fields = { ...note, workId };
+    saveRecord(database, schema.workNotes, createId(), fields, getPastInstant(daysAgo));
+  }
+}
+
+function insertWork(context: SampleContext, work: SampleWork): void {
+  const { database, createId, getId } = context;
+  const { createdDaysAgo, finishedDaysAgo, photoNames } = work;
+  const [lengthMm, widthMm, heightMm] = work.sizeMm;
+  const workId = createId();
+  const categoryId = getId(work.category);
+  const createdAt = getPastInstant(createdDaysAgo);
+  const fields = {
+    title: work.title,
+    status: work.status,
+    difficulty: work.difficulty,
+    hours: work.hours,
+    disposition: work.disposition ?? 'none',
+    salePrice: work.salePrice,
+    recipient: work.recipient,
+    notes: work.notes ?? '',
+    lengthMm,
+    widthMm,
+    heightMm,
+    categoryId,
+    coverPhotoId: photoNames?.[0] && getId(photoNames[0]),
+    startDate: work.status === 'planned' ? null : getPastDate(createdDaysAgo),
+    finishDate: finishedDaysAgo === undefined ? null : getPastDate(finishedDaysAgo),
+    lastActivityAt: getPastInstant(
+      finishedDaysAgo ?? work.steps?.at(-1)?.daysAgo ?? createdDaysAgo,
+    ),
+  };
+
+  saveRecord(database, schema.categories, categoryId, { name: work.category }, createdAt);
+  insertPhotos(context, { ownerType: 'work', ownerId: workId }, createdDaysAgo, photoNames);
+  saveRecord(database, schema.works, workId, fields, createdAt);
+  insertWorkChildren(context, workId, work);
+}
+
+function insertTools({ database, createId }: SampleContext): void {
+  for (const { boughtDaysAgo, history = [], ...tool } of sampleTools) {
+    const toolId = createId();
+    const purchaseDate = getPastDate(boughtDaysAgo);
+    const lastMaintained = history[0] && getPastDate(history[0].daysAgo);
+    const fields = { notes: '', ...tool, purchaseDate, lastMaintained };
+    saveRecord(database, schema.tools, toolId, fields, getPastInstant(boughtDaysAgo));
+    for (const { daysAgo, note } of history) {
+      const log = { toolId, note, date: getPastDate(daysAgo) };
+      saveRecord(database, schema.maintenanceLogs, createId(), log, getPastInstant(daysAgo));
+    }
+  }
+}
+
+function insertWorkshopNotes(context: SampleContext): void {
+  for (const { daysAgo, photoNames, ...note } of sampleWorkshopNotes) {
+    const noteId = context.createId();
+    saveRecord(context.database, schema.workshopNotes, noteId, note, getPastInstant(daysAgo));
+    insertPhotos(context, { ownerType: 'workshopNote', ownerId: noteId }, daysAgo, photoNames);
+  }
+}
+
+/** Inserts the sample workshop's rows into every table, with dates relative to today. */
+export function insertSampleRecords(database: Database, { createId }: WriteContext): void {
+  const idsByKey: Record<string, string> = {};
+  const context = { database, createId, getId: (key: string) => (idsByKey[key] ??= createId()) };
+  insertMaterials(context);
+  for (const work of [...recentWorks, ...earlierWorks]) insertWork(context, work);
+  insertTools(context);
+  insertWorkshopNotes(context);
+}
