@@ -1,0 +1,110 @@
+import type { Polygon } from './clipping';
+import { type FaceColors, getFaceColor } from './color';
+import { getGrainSegments, type Grain } from './grain';
+import { fitProjection, type Projection, type Rectangle } from './projection';
+import type { Solid } from './solid';
+import type { Vector } from './vector';
+import {
+  getFrontFaces,
+  getOutlineSegments,
+  getVisibleFaces,
+  getVisibleSegments,
+} from './visibility';
+
+export interface ScenePart {
+  solid: Solid;
+  colors: FaceColors;
+  grain?: Grain;
+}
+
+interface Stroke {
+  color: string;
+  width: number;
+  opacity?: number;
+  isDashed?: boolean;
+}
+
+export interface SceneLine extends Stroke {
+  vertices: Vector[];
+}
+
+interface Scene {
+  /** In any order. Parts may touch or pass through each other. */
+  parts: ScenePart[];
+  /** The drawing is scaled to fit this rectangle of the SVG canvas. */
+  frame: Rectangle;
+  outline?: Stroke;
+  /** Open polylines, hidden where a part is in front of them. */
+  lines?: SceneLine[];
+}
+
+// A face is stroked in its own colour to cover the anti-aliasing seams between fragments.
+const SEAM_WIDTH = 0.6;
+const GRAIN_STROKE = { width: 0.7, opacity: 0.22 };
+
+function formatPath(polygons: Polygon[], { projectVertex }: Projection): string {
+  const formatVertex = (vertex: Vector): string =>
+    projectVertex(vertex)
+      .map((value) => Number(value.toFixed(1)))
+      .join(' ');
+  return polygons
+    .map((polygon) => `M${polygon.map(formatVertex).join('L')}${polygon.length > 2 ? 'Z' : ''}`)
+    .join('');
+}
+
+/** Returns an isometric view as `<path>` elements, for the caller to put inside an `<svg>`. */
+export function renderScene({
+  parts,
+  frame,
+  outline,
+  lines = [],
+}: Scene): Projection & { markup: string } {
+  const frontFaces = getFrontFaces(parts.map((part) => part.solid));
+  const projection = fitProjection(
+    [...frontFaces.flatMap((face) => face.polygon), ...lines.flatMap((line) => line.vertices)],
+    frame,
+  );
+  const visibleParts = parts.map((part, index) => ({
+    ...part,
+    faces: getVisibleFaces(frontFaces, index),
+  }));
+
+  function renderPath(polygons: Polygon[], stroke: Stroke, fill = 'none'): string[] {
+    if (polygons.length === 0) return [];
+    const attributes = [
+      `fill="${fill}" stroke="${stroke.color}" stroke-width="${stroke.width}"`,
+      stroke.opacity && `stroke-opacity="${stroke.opacity}"`,
+      stroke.isDashed && 'stroke-dasharray="2.5 3.5"',
+      `d="${formatPath(polygons, projection)}"`,
+    ];
+    return [`<path ${attributes.filter(Boolean).join(' ')}/>`];
+  }
+
+  const facePaths = visibleParts.flatMap(({ faces, colors }) => {
+    const polygonsByColor = new Map<string, Polygon[]>();
+    for (const { plane, polygon } of faces) {
+      const color = getFaceColor(colors, plane.normal);
+      polygonsByColor.set(color, [...(polygonsByColor.get(color) ?? []), polygon]);
+    }
+    return [...polygonsByColor].flatMap(([color, polygons]) =>
+      renderPath(polygons, { color, width: SEAM_WIDTH }, color),
+    );
+  });
+  const grainPaths = visibleParts.flatMap(({ faces, grain }) =>
+    grain
+      ? renderPath(getGrainSegments(faces, grain), { ...GRAIN_STROKE, color: grain.color })
+      : [],
+  );
+  const outlinePaths = visibleParts.flatMap(({ faces }) =>
+    outline ? renderPath(getOutlineSegments(faces), outline) : [],
+  );
+  const linePaths = lines.flatMap((line) =>
+    renderPath(getVisibleSegments(frontFaces, line.vertices), line),
+  );
+
+  const paths = [...facePaths, ...grainPaths, ...outlinePaths, ...linePaths].join('\n');
+  return {
+    ...projection,
+    markup: `<g stroke-linecap="round" stroke-linejoin="round">\n${paths}\n</g>`,
+  };
+}
