@@ -1,5 +1,20 @@
 import type { Scheduler } from '@/services/scheduler';
 
+/** Tracks which reminders are pending, and delivers none. */
 export function createBrowserScheduler(isDenied: boolean): Scheduler {
-  return { getPermission: async () => ({ isAllowed: !isDenied, canPrompt: false }) };
+  const pendingIds = new Set<string>();
+  return {
+    getPermission: async () => ({ isAllowed: !isDenied, canPrompt: false }),
+    requestPermission: async () => {},
+    async scheduleReminder({ toolId }) {
+      pendingIds.add(toolId);
+      return toolId;
+    },
+    async cancelReminder(notificationId) {
+      pendingIds.delete(notificationId);
+    },
+    listPendingIds: async () => [...pendingIds],
+    dismissReminder: async () => {},
+    addTapListener: () => () => {},
+  };
 }
