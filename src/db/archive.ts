@@ -1,0 +1,105 @@
+import { count, getTableColumns, sql } from 'drizzle-orm';
+
+import type { Database } from './database';
+import {
+  categories,
+  hardware,
+  maintenanceLogs,
+  materialUses,
+  photos,
+  steps,
+  timbers,
+  tools,
+  workNotes,
+  works,
+  workshopNotes,
+  type Photo,
+} from './schema';
+
+/** Every table, each after the tables that its foreign keys refer to. */
+export const ARCHIVE_TABLES = {
+  categories,
+  photos,
+  works,
+  steps,
+  workNotes,
+  timbers,
+  hardware,
+  materialUses,
+  tools,
+  maintenanceLogs,
+  workshopNotes,
+};
+
+export type TableName = keyof typeof ARCHIVE_TABLES;
+export type Archive = { [Name in TableName]: (typeof ARCHIVE_TABLES)[Name]['$inferSelect'][] };
+export type RecordCounts = Record<TableName, number>;
+
+export const TABLE_NAMES = Object.keys(ARCHIVE_TABLES) as TableName[];
+
+// The Expo driver never finalizes a statement, so the last batch of each table stays in memory.
+const ROWS_PER_BATCH = 250;
+
+export function mapTables<Value>(
+  getValue: (tableName: TableName) => Value,
+): Record<TableName, Value> {
+  return Object.fromEntries(
+    TABLE_NAMES.map((tableName) => [tableName, getValue(tableName)]),
+  ) as Record<TableName, Value>;
+}
+
+/** Reads every row, in insertion order, without the query builder's slow row mapping. */
+export function readArchive(database: Database): Archive {
+  return mapTables((tableName) =>
+    database.all(sql`SELECT * FROM ${ARCHIVE_TABLES[tableName]} ORDER BY rowid`),
+  ) as Archive;
+}
+
+export function countRecords(database: Database): RecordCounts {
+  return mapTables(
+    (tableName) =>
+      database.select({ rowCount: count() }).from(ARCHIVE_TABLES[tableName]).get()?.rowCount ?? 0,
+  );
+}
+
+/** Lists the photo rows whose file none of `keptPhotos` refers to. */
+export function listPhotosExcept(database: Database, keptPhotos: Photo[]): Photo[] {
+  const keptFileUris = JSON.stringify(keptPhotos.map((photo) => photo.fileUri));
+  return database.all<Photo>(sql`
+    SELECT * FROM ${photos}
+    WHERE ${photos.fileUri} NOT IN (SELECT value FROM json_each(${keptFileUris}))
+  `);
+}
+
+export function deleteArchive(database: Database): void {
+  for (const tableName of [...TABLE_NAMES].reverse()) {
+    database.delete(ARCHIVE_TABLES[tableName]).run();
+  }
+}
+
+/** Binds each batch as one JSON array, because a native call per row costs more than its insert. */
+function upsertRows(database: Database, tableName: TableName, rows: object[]): void {
+  if (rows.length === 0) return;
+  const table = ARCHIVE_TABLES[tableName];
+  const columnNames = Object.keys(getTableColumns(table));
+  const columnValues = sql.raw(columnNames.map((name) => `value ->> '$.${name}'`).join(', '));
+  const updatedColumns = columnNames
+    .filter((name) => name !== 'id')
+    .map((name) => [name, sql`excluded.${sql.identifier(name)}`]);
+
+  const statement = database
+    .insert(table)
+    // Without a WHERE clause, SQLite would parse ON CONFLICT as the start of a join constraint.
+    .select(sql`SELECT ${columnValues} FROM json_each(${sql.placeholder('batch')}) WHERE true`)
+    // INSERT OR REPLACE would cascade-delete the children of the replaced row.
+    .onConflictDoUpdate({ target: table.id, set: Object.fromEntries(updatedColumns) })
+    .prepare();
+  for (let startIndex = 0; startIndex < rows.length; startIndex += ROWS_PER_BATCH) {
+    statement.run({ batch: JSON.stringify(rows.slice(startIndex, startIndex + ROWS_PER_BATCH)) });
+  }
+}
+
+/** Inserts each row of `archive`, or overwrites the stored row that has its id. */
+export function upsertArchive(database: Database, archive: Archive): void {
+  for (const tableName of TABLE_NAMES) upsertRows(database, tableName, archive[tableName]);
+}

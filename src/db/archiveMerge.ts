@@ -1,0 +1,90 @@
+import { eq, inArray, sql } from 'drizzle-orm';
+
+import type { Instant } from '@/core/dates';
+
+import { ARCHIVE_TABLES, type TableName } from './archive';
+import type { Database } from './database';
+import { categories, photos, steps, works, type Work } from './schema';
+
+/** The fields of a work that also change without a change of its `updatedAt`. */
+export type WorkState = Pick<Work, 'id' | 'lastActivityAt' | 'coverPhotoId'>;
+
+const ORDER_SCOPES = { steps: steps.workId, photos: photos.ownerId };
+
+/** Maps the id of each row of `tableName` to its `updatedAt`. */
+export function readUpdateTimes(database: Database, tableName: TableName): Map<string, Instant> {
+  const table = ARCHIVE_TABLES[tableName];
+  return new Map(
+    database.values<[string, Instant]>(sql`SELECT ${table.id}, ${table.updatedAt} FROM ${table}`),
+  );
+}
+
+/** Maps the id of each category to its name. */
+export function readCategoryNames(database: Database): Map<string, string> {
+  return new Map(
+    database.values<[string, string]>(
+      sql`SELECT ${categories.id}, ${categories.name} FROM ${categories}`,
+    ),
+  );
+}
+
+/** Maps the id of each photo to its `fileUri`. */
+export function readPhotoFileUris(database: Database): Map<string, string> {
+  return new Map(
+    database.values<[string, string]>(sql`SELECT ${photos.id}, ${photos.fileUri} FROM ${photos}`),
+  );
+}
+
+export function readWorkStates(database: Database): Map<string, WorkState> {
+  const states = database.all<WorkState>(
+    sql`SELECT ${works.id}, ${works.lastActivityAt}, ${works.coverPhotoId} FROM ${works}`,
+  );
+  return new Map(states.map((state) => [state.id, state]));
+}
+
+export function setActivityTimes(database: Database, workStates: WorkState[]): void {
+  const statement = database
+    .update(works)
+    .set({ lastActivityAt: sql`${sql.placeholder('lastActivityAt')}` })
+    .where(eq(works.id, sql.placeholder('id')))
+    .prepare();
+  for (const workState of workStates) statement.run(workState);
+}
+
+/**
+ * Gives categories temporary names, so that they can swap names under the UNIQUE index, which
+ * SQLite checks row by row. Real names are trimmed, so none starts with a space.
+ */
+export function releaseCategoryNames(database: Database, categoryIds: string[]): void {
+  database
+    .update(categories)
+    .set({ name: sql`' ' || ${categories.id}` })
+    .where(inArray(categories.id, categoryIds))
+    .run();
+}
+
+/**
+ * Renumbers the rows of each parent that has two rows with the same `order`; the older one comes
+ * first. This is not the user's edit, so `updatedAt` stays.
+ */
+export function renumberOrderCollisions(
+  database: Database,
+  tableName: keyof typeof ORDER_SCOPES,
+): void {
+  const table = ARCHIVE_TABLES[tableName];
+  const parentId = ORDER_SCOPES[tableName];
+  database.run(sql`
+    UPDATE ${table} SET "order" = ranked.rowNumber - 1
+    FROM (
+      SELECT ${table.id}, row_number() OVER (
+        PARTITION BY ${parentId} ORDER BY ${table.order}, ${table.createdAt}, rowid
+      ) AS rowNumber
+      FROM ${table}
+      WHERE ${parentId} IN (
+        SELECT ${parentId} FROM ${table}
+        GROUP BY ${parentId} HAVING count(*) > count(DISTINCT ${table.order})
+      )
+    ) AS ranked
+    WHERE ranked.id = ${table.id}
+  `);
+}

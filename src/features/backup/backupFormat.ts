@@ -1,0 +1,77 @@
+import * as z from 'zod';
+
+import type { Instant } from '@/core/dates';
+import { preferencesSchema, type Preferences } from '@/core/preferences';
+import { categoryFieldsSchema } from '@/core/records/category';
+import { allowEmpty, instantSchema } from '@/core/records/fields';
+import { hardwareFieldsSchema } from '@/core/records/hardware';
+import { maintenanceLogFieldsSchema } from '@/core/records/maintenanceLog';
+import { materialUseFieldsSchema } from '@/core/records/materialUse';
+import { PHOTO_OWNER_TYPES, photoFieldsSchema } from '@/core/records/photo';
+import { stepFieldsSchema } from '@/core/records/step';
+import { timberFieldsSchema } from '@/core/records/timber';
+import { toolFieldsSchema } from '@/core/records/tool';
+import { workFieldsSchema } from '@/core/records/work';
+import { workNoteFieldsSchema } from '@/core/records/workNote';
+import { workshopNoteFieldsSchema } from '@/core/records/workshopNote';
+import { mapTables, type Archive } from '@/db/archive';
+
+export const SCHEMA_VERSION = 1;
+
+/** A validated backup file, with every default filled in. */
+export interface Backup extends Archive {
+  exportedAt: Instant;
+  /** Holds only the settings that the file has. */
+  settings: Partial<Preferences>;
+  /** The `updatedAt` of these records is a default, so Merge never prefers them. */
+  idsWithoutUpdatedAt: Set<string>;
+}
+
+export const versionSchema = z.object({ schemaVersion: z.number() });
+
+/** The top level of the file. Records are validated one by one, to stop at the first invalid one. */
+export const envelopeSchema = z.object({
+  schemaVersion: z.literal(SCHEMA_VERSION),
+  exportedAt: instantSchema,
+  settings: allowEmpty(
+    z.object({
+      theme: allowEmpty(preferencesSchema.shape.theme),
+      currency: allowEmpty(preferencesSchema.shape.currency),
+      unitSystem: allowEmpty(preferencesSchema.shape.unitSystem),
+    }),
+  ),
+  ...mapTables(() => z.array(z.unknown())),
+});
+
+const metadataShape = {
+  id: z.guid(),
+  createdAt: allowEmpty(instantSchema),
+  updatedAt: allowEmpty(instantSchema),
+};
+
+export type RecordMetadata = z.output<z.ZodObject<typeof metadataShape>>;
+
+const orderSchema = z.int().min(0);
+
+export const recordSchemas = {
+  categories: categoryFieldsSchema.safeExtend(metadataShape),
+  photos: photoFieldsSchema.safeExtend({
+    ...metadataShape,
+    ownerType: z.enum(PHOTO_OWNER_TYPES),
+    ownerId: z.string(),
+    order: orderSchema.nullish().transform((order) => order ?? 0),
+  }),
+  works: workFieldsSchema.safeExtend({
+    ...metadataShape,
+    coverPhotoId: allowEmpty(z.string()),
+    lastActivityAt: allowEmpty(instantSchema),
+  }),
+  steps: stepFieldsSchema.safeExtend({ ...metadataShape, workId: z.string(), order: orderSchema }),
+  workNotes: workNoteFieldsSchema.safeExtend({ ...metadataShape, workId: z.string() }),
+  timbers: timberFieldsSchema.safeExtend(metadataShape),
+  hardware: hardwareFieldsSchema.safeExtend(metadataShape),
+  materialUses: materialUseFieldsSchema.safeExtend({ ...metadataShape, workId: z.string() }),
+  tools: toolFieldsSchema.safeExtend(metadataShape),
+  maintenanceLogs: maintenanceLogFieldsSchema.safeExtend({ ...metadataShape, toolId: z.string() }),
+  workshopNotes: workshopNoteFieldsSchema.safeExtend(metadataShape),
+};

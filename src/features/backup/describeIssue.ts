@@ -1,0 +1,92 @@
+import type * as z from 'zod';
+
+import { mapTables } from '@/db/archive';
+
+import { RECORD_NOUNS } from './recordLabels';
+
+const MAX_QUOTED_LENGTH = 40;
+
+/** A field that is not listed has a key that reads as it is, such as `title`. */
+const FIELD_LABELS: Record<string, string> = {
+  ...mapTables((tableName) => `list of ${RECORD_NOUNS[tableName].plural}`),
+  at: 'date and time',
+  body: 'text',
+  brandModel: 'brand and model',
+  categoryId: 'category',
+  coverPhotoId: 'cover photo',
+  createdAt: 'creation time',
+  exportedAt: 'export time',
+  fileUri: 'file name',
+  finishDate: 'finish date',
+  freeText: 'material',
+  hardwareId: 'hardware item',
+  hours: 'number of hours',
+  id: 'ID',
+  intervalDays: 'maintenance interval',
+  lastActivityAt: 'time of last activity',
+  lastMaintained: 'maintenance date',
+  lengthMm: 'length',
+  heightMm: 'height',
+  lowStock: 'low-stock level',
+  moisturePct: 'moisture content',
+  notes: 'note',
+  order: 'position',
+  ownerId: 'owner',
+  ownerType: 'kind of owner',
+  purchaseDate: 'purchase date',
+  purchasePrice: 'purchase price',
+  salePrice: 'sale price',
+  schemaVersion: 'format version',
+  settings: 'settings section',
+  startDate: 'start date',
+  storage: 'storage location',
+  thicknessMm: 'thickness',
+  timberId: 'timber',
+  toolId: 'tool',
+  unitPrice: 'unit price',
+  unitSystem: 'unit of length',
+  updatedAt: 'time of last change',
+  widthMm: 'width',
+  workId: 'work',
+};
+
+const TYPE_HINTS: Record<string, string> = {
+  string: 'It must be text, in quotes.',
+  number: 'It must be a number, without quotes.',
+  int: 'It must be a whole number.',
+};
+
+function isBlank(value: unknown): boolean {
+  return value === undefined || value === null || (typeof value === 'string' && !value.trim());
+}
+
+function quoteValue(value: unknown): string {
+  if (typeof value === 'object') return '';
+  const text = String(value);
+  return `: “${text.length > MAX_QUOTED_LENGTH ? `${text.slice(0, MAX_QUOTED_LENGTH)}…` : text}”`;
+}
+
+function getHint(issue: z.core.$ZodIssue): string {
+  switch (issue.code) {
+    case 'invalid_type':
+      return TYPE_HINTS[issue.expected] ?? '';
+    case 'too_big':
+      return issue.origin === 'string' ? 'It is too long.' : 'It is too large.';
+    case 'too_small':
+      return 'It is too small.';
+    default:
+      return '';
+  }
+}
+
+/** Explains why `schema` rejects `input`, as in "Work 3 has no title." for the `subject` "Work 3". */
+export function describeIssue(subject: string, schema: z.ZodType, input: unknown): string {
+  const issue = schema.safeParse(input, { reportInput: true }).error?.issues[0];
+  if (!issue || issue.path.length === 0) return `${subject} is damaged.`;
+
+  const key = String(issue.path.at(-1));
+  const field = FIELD_LABELS[key] ?? key;
+  if (issue.code === 'custom') return `${subject} has an invalid ${field}. ${issue.message}`;
+  if (isBlank(issue.input)) return `${subject} has no ${field}.`;
+  return `${subject} has an invalid ${field}${quoteValue(issue.input)}. ${getHint(issue)}`.trim();
+}

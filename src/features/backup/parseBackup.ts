@@ -1,0 +1,105 @@
+import type * as z from 'zod';
+
+import type { Instant } from '@/core/dates';
+import type { TableName } from '@/db/archive';
+
+import {
+  envelopeSchema,
+  recordSchemas,
+  SCHEMA_VERSION,
+  versionSchema,
+  type Backup,
+  type RecordMetadata,
+} from './backupFormat';
+import { checkIntegrity } from './checkIntegrity';
+import { describeIssue } from './describeIssue';
+import { InvalidBackupError } from './InvalidBackupError';
+import { getRecordLabel } from './recordLabels';
+
+const MAX_SIZE_MB = 100;
+const BYTES_PER_MB = 1024 * 1024;
+const NOT_A_BACKUP_MESSAGE =
+  'It isn’t a Kerfbook backup. Look for a file whose name starts with “archive” and ends in “.json”.';
+
+export function checkBackupSize(byteCount: number): void {
+  if (byteCount > MAX_SIZE_MB * BYTES_PER_MB) {
+    throw new InvalidBackupError(`It is larger than ${MAX_SIZE_MB} MB, the limit for a backup.`);
+  }
+}
+
+function parseJson(text: string): unknown {
+  if (text.trim() === '') throw new InvalidBackupError('It is empty.');
+  try {
+    return JSON.parse(text);
+  } catch {
+    throw new InvalidBackupError(
+      text.trimStart().startsWith('{')
+        ? 'It is incomplete or damaged. Copy or export it again.'
+        : NOT_A_BACKUP_MESSAGE,
+    );
+  }
+}
+
+function parseEnvelope(json: unknown): z.output<typeof envelopeSchema> {
+  const version = versionSchema.safeParse(json);
+  if (!version.success) throw new InvalidBackupError(NOT_A_BACKUP_MESSAGE);
+  if (version.data.schemaVersion > SCHEMA_VERSION) {
+    throw new InvalidBackupError(
+      'It was made by a newer version of Kerfbook. Update the app, then try again.',
+    );
+  }
+  const { data: envelope } = envelopeSchema.safeParse(json);
+  if (!envelope) throw new InvalidBackupError(describeIssue('The file', envelopeSchema, json));
+  return envelope;
+}
+
+/** Validates the UTF-8 JSON in `bytes`. Throws an `InvalidBackupError` for the first fault. */
+export function parseBackup(bytes: Uint8Array): Backup {
+  checkBackupSize(bytes.length);
+  const envelope = parseEnvelope(parseJson(new TextDecoder().decode(bytes)));
+  const idsWithoutUpdatedAt = new Set<string>();
+
+  function parseRecords<Fields extends RecordMetadata>(
+    tableName: TableName,
+    schema: z.ZodType<Fields>,
+  ): (Fields & { createdAt: Instant; updatedAt: Instant })[] {
+    return envelope[tableName].map((input, index) => {
+      const { data: record } = schema.safeParse(input);
+      if (!record) {
+        const subject = getRecordLabel(tableName, index);
+        throw new InvalidBackupError(describeIssue(subject, schema, input));
+      }
+      if (record.updatedAt === null) idsWithoutUpdatedAt.add(record.id);
+      const createdAt = record.createdAt ?? envelope.exportedAt;
+      return Object.assign(record, { createdAt, updatedAt: record.updatedAt ?? createdAt });
+    });
+  }
+
+  const backup: Backup = {
+    exportedAt: envelope.exportedAt,
+    settings: Object.fromEntries(
+      Object.entries(envelope.settings ?? {}).filter(([, value]) => value !== null),
+    ),
+    idsWithoutUpdatedAt,
+    works: parseRecords('works', recordSchemas.works).map((work) => ({
+      ...work,
+      lastActivityAt: work.lastActivityAt ?? work.updatedAt,
+    })),
+    categories: parseRecords('categories', recordSchemas.categories),
+    steps: parseRecords('steps', recordSchemas.steps),
+    photos: parseRecords('photos', recordSchemas.photos),
+    materialUses: parseRecords('materialUses', recordSchemas.materialUses),
+    workNotes: parseRecords('workNotes', recordSchemas.workNotes),
+    timbers: parseRecords('timbers', recordSchemas.timbers),
+    hardware: parseRecords('hardware', recordSchemas.hardware),
+    // A notification id means nothing on another device.
+    tools: parseRecords('tools', recordSchemas.tools).map((tool) => ({
+      ...tool,
+      notificationId: null,
+    })),
+    maintenanceLogs: parseRecords('maintenanceLogs', recordSchemas.maintenanceLogs),
+    workshopNotes: parseRecords('workshopNotes', recordSchemas.workshopNotes),
+  };
+  checkIntegrity(backup);
+  return backup;
+}
