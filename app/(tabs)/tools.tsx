@@ -1,1 +1,1 @@
-export { ToolsScreen as default } from '@/features/tools/ToolsScreen';
+export { ToolsScreen as default } from '@/features/tools/list/ToolsScreen';

@@ -7,7 +7,7 @@ export interface ScheduledReminder {
   time: Date;
 }
 
-interface ReminderStatus {
+export interface ReminderStatus {
   /** Null until it has been read, and while the automatic prompt is open. */
   permission: NotificationPermission | null;
   /** The reminders that the system has accepted, by tool id. */

@@ -1,0 +1,1 @@
+export { MaintenanceEditorScreen as default } from '@/features/tools/editor/MaintenanceEditorScreen';

@@ -1,0 +1,1 @@
+export { WorkshopNoteEditorScreen as default } from '@/features/workshopNotes/WorkshopNoteEditorScreen';

@@ -1,0 +1,1 @@
+export { ToolDetailScreen as default } from '@/features/tools/detail/ToolDetailScreen';

@@ -1,0 +1,60 @@
+import { test } from '@playwright/test';
+
+import { enterText, pressControl } from '../../../test/e2e/actions';
+import { captureScreen } from '../capture';
+
+test('first tool', async ({ page }) => {
+  await page.goto('/');
+  await pressControl(page, 'Tools', 'tab');
+  await captureScreen(page, 'tools-empty');
+  await pressControl(page, 'Workshop notes', 'radio');
+  await captureScreen(page, 'workshop-notes-empty');
+  await pressControl(page, 'Tools', 'radio');
+  await pressControl(page, 'Add tool');
+  await enterText(page, 'Maintenance interval', '5000');
+  await pressControl(page, 'Save');
+  await captureScreen(page, 'tool-editor-error');
+  await enterText(page, 'Name', 'Grandfather’s cast iron combination planer and thicknesser');
+  await enterText(page, 'Brand or model', 'Three-phase, 410 mm, with the slot mortiser attachment');
+  await enterText(page, 'Maintenance interval', '');
+  await enterText(page, 'Purchase price', '1234567.5');
+  await pressControl(page, 'Save');
+  await captureScreen(page, 'tool-detail-empty');
+  await pressControl(page, 'Back');
+  await pressControl(page, /^Mark .* maintained today$/);
+  await captureScreen(page, 'tools-marked');
+});
+
+test('tool maintenance', async ({ page }) => {
+  await page.goto('/?sample');
+  await pressControl(page, /^Tools/, 'tab');
+  await captureScreen(page, 'tools');
+  await pressControl(page, /^Smoothing plane/);
+  await captureScreen(page, 'tool-detail');
+  await pressControl(page, 'Edit tool');
+  await captureScreen(page, 'tool-editor');
+  await pressControl(page, 'Close');
+  await pressControl(page, 'Mark maintained today');
+  await page.mouse.move(160, 300);
+  await page.mouse.wheel(0, 1000);
+  await captureScreen(page, 'tool-history');
+  await pressControl(page, 'Log maintenance');
+  await captureScreen(page, 'maintenance-editor');
+});
+
+test('notifications denied', async ({ page }) => {
+  await page.goto('/?sample&notifications=denied');
+  await pressControl(page, /^Tools/, 'tab');
+  await captureScreen(page, 'tools-reminders-off');
+  await pressControl(page, /^Bandsaw/);
+  await captureScreen(page, 'tool-detail-reminders-off');
+});
+
+test('workshop notes', async ({ page }) => {
+  await page.goto('/?sample');
+  await pressControl(page, /^Tools/, 'tab');
+  await pressControl(page, 'Workshop notes', 'radio');
+  await captureScreen(page, 'workshop-notes');
+  await pressControl(page, /^Stacking new boards/);
+  await captureScreen(page, 'workshop-note-editor');
+});

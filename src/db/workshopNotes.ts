@@ -1,0 +1,50 @@
+import { desc } from 'drizzle-orm';
+
+import type { Instant } from '@/core/dates';
+import type { WorkshopNoteFields } from '@/core/records/workshopNote';
+
+import type { Database } from './database';
+import { applyPhotoChanges, deleteOwnerPhotos, listPhotos, type PhotoChanges } from './photos';
+import { deleteRecord, getRecord, saveRecord } from './records';
+import { workshopNotes, type Photo, type WorkshopNote } from './schema';
+
+export type WorkshopNoteWithPhotos = WorkshopNote & { photos: Photo[] };
+
+/** Lists every note, newest first, in two statements. */
+export function listWorkshopNotes(database: Database): WorkshopNoteWithPhotos[] {
+  const rows = database.select().from(workshopNotes).orderBy(desc(workshopNotes.createdAt)).all();
+  const notesById = new Map<string, WorkshopNoteWithPhotos>(
+    rows.map((note) => [note.id, { ...note, photos: [] }]),
+  );
+  const noteIds = database.select({ id: workshopNotes.id }).from(workshopNotes);
+  for (const photo of listPhotos(database, 'workshopNote', noteIds)) {
+    notesById.get(photo.ownerId)?.photos.push(photo);
+  }
+  return [...notesById.values()];
+}
+
+export function getWorkshopNote(
+  database: Database,
+  id: string,
+): WorkshopNoteWithPhotos | undefined {
+  const note = getRecord(database, workshopNotes, id);
+  return note && { ...note, photos: listPhotos(database, 'workshopNote', [id]) };
+}
+
+/** Returns the deleted photo rows. */
+export function saveWorkshopNote(
+  database: Database,
+  id: string,
+  fields: WorkshopNoteFields,
+  photoChanges: PhotoChanges,
+  now: Instant,
+): Photo[] {
+  saveRecord(database, workshopNotes, id, fields, now);
+  return applyPhotoChanges(database, { ownerType: 'workshopNote', ownerId: id }, photoChanges, now);
+}
+
+/** Returns the deleted photo rows. */
+export function deleteWorkshopNote(database: Database, id: string): Photo[] {
+  deleteRecord(database, workshopNotes, id);
+  return deleteOwnerPhotos(database, 'workshopNote', [id]);
+}

@@ -1,0 +1,78 @@
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { IconButton } from '@/components/IconButton';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { joinDetails } from '@/core/formatter';
+import { spacing } from '@/core/theme';
+import type { MaintenanceLog, Tool } from '@/db/schema';
+import { useFormatter } from '@/stores/formatter';
+import { createThemedStyles } from '@/stores/theme';
+
+import { openMaintenanceEditor } from '../toolRoutes';
+import { useMaintenanceActions } from '../useMaintenanceActions';
+
+interface MaintenanceLogRowProps {
+  tool: Tool;
+  log: MaintenanceLog;
+  isFirst: boolean;
+  isLast: boolean;
+}
+
+export function MaintenanceLogRow({
+  tool,
+  log,
+  isFirst,
+  isLast,
+}: MaintenanceLogRowProps): ReactNode {
+  const styles = useStyles();
+  const { deleteLog } = useMaintenanceActions(tool);
+  const dateText = useFormatter().formatDate(log.date);
+  const note = log.note.trim();
+  const noteText = note || 'Add a note';
+  return (
+    <View style={styles.row}>
+      <View aria-hidden style={styles.timeline}>
+        <View style={[styles.lineAbove, !isFirst && styles.line]} />
+        <View style={[styles.marker, isFirst && styles.latestMarker]} />
+        <View style={[styles.lineBelow, !isLast && styles.line]} />
+      </View>
+      <Touchable
+        label={joinDetails([`Maintained ${dateText}`, noteText])}
+        onPress={() => openMaintenanceEditor({ toolId: tool.id, logId: log.id })}
+        style={styles.texts}
+      >
+        <Text variant="bodyStrong">{dateText}</Text>
+        <Text variant="small" color={note ? 'textSecondary' : 'primary'} numberOfLines={6}>
+          {noteText}
+        </Text>
+      </Touchable>
+      <IconButton
+        label={`Delete entry of ${dateText}`}
+        icon={Trash}
+        iconSize={18}
+        color="textSecondary"
+        onPress={() => deleteLog(log)}
+      />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  row: { flexDirection: 'row', gap: spacing.md },
+  timeline: { alignItems: 'center', paddingLeft: spacing.xs },
+  line: { width: 2, backgroundColor: colors.border },
+  lineAbove: { height: 14 },
+  lineBelow: { flex: 1 },
+  marker: {
+    width: 12,
+    height: 12,
+    borderRadius: 6,
+    borderWidth: 2,
+    borderColor: colors.borderInput,
+  },
+  latestMarker: { borderColor: colors.primary, backgroundColor: colors.primary },
+  texts: { flex: 1, paddingVertical: spacing.sm },
+}));

@@ -1,0 +1,86 @@
+import { router } from 'expo-router';
+import Check from 'lucide-react-native/icons/check';
+import CheckCheck from 'lucide-react-native/icons/check-check';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { TouchableCard } from '@/components/Card';
+import { IconButton } from '@/components/IconButton';
+import { Text } from '@/components/Text';
+import type { CalendarDate } from '@/core/dates';
+import { joinDetails } from '@/core/formatter';
+import { sizes, spacing } from '@/core/theme';
+import type { ToolSummary } from '@/db/tools';
+import { useFormatter } from '@/stores/formatter';
+import { createThemedStyles } from '@/stores/theme';
+
+import { DueProgress } from '../DueProgress';
+import { getDueStatus } from '../dueStatus';
+import { getToolHref } from '../toolRoutes';
+import { useMaintenanceActions } from '../useMaintenanceActions';
+
+export function ToolCard({ tool, today }: { tool: ToolSummary; today: CalendarDate }): ReactNode {
+  const styles = useStyles();
+  const formatter = useFormatter();
+  const { markMaintained } = useMaintenanceActions(tool);
+  const { name, brandModel, lastMaintained } = tool;
+  const status = getDueStatus(tool, today, formatter);
+  const isMaintainedToday = lastMaintained === today;
+  const scheduleText = joinDetails(
+    status
+      ? [`Due ${status.dateText}`, status.relativeText]
+      : ['No interval set', lastMaintained && `Maintained ${formatter.formatDate(lastMaintained)}`],
+  );
+
+  return (
+    <View>
+      <TouchableCard
+        label={joinDetails([name, brandModel, scheduleText])}
+        onPress={() => router.navigate(getToolHref(tool.id))}
+        style={styles.card}
+      >
+        <View style={styles.names}>
+          <Text variant="heading" numberOfLines={2}>
+            {name}
+          </Text>
+          {brandModel !== '' && (
+            <Text variant="small" color="textSecondary" numberOfLines={1}>
+              {brandModel}
+            </Text>
+          )}
+        </View>
+        {status ? (
+          <DueProgress status={status} />
+        ) : (
+          <Text variant="small" color="textSecondary">
+            {scheduleText}
+          </Text>
+        )}
+      </TouchableCard>
+      <IconButton
+        label={`Mark ${name} maintained today`}
+        icon={isMaintainedToday ? CheckCheck : Check}
+        color={isMaintainedToday ? 'success' : 'primary'}
+        onPress={markMaintained}
+        style={[styles.button, isMaintainedToday && styles.maintainedButton]}
+      />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  card: { gap: spacing.sm, paddingTop: spacing.md },
+  names: {
+    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
+    marginRight: sizes.touchTarget + spacing.md,
+  },
+  // The offsets include the card's 1 dp border.
+  button: {
+    position: 'absolute',
+    top: spacing.md + 1,
+    right: spacing.lg + 1,
+    backgroundColor: colors.primarySoft,
+  },
+  maintainedButton: { backgroundColor: colors.successSoft },
+}));

@@ -1,0 +1,20 @@
+import type { Deletion } from '@/components/form/EditorScreen';
+import type { Tool } from '@/db/schema';
+import { deleteTool } from '@/db/tools';
+import { hideSnackbar } from '@/stores/snackbar';
+
+import { useToolWrite } from './useToolWrite';
+
+export function useToolDeletion(toolId: string): Deletion<Tool> {
+  const writeTool = useToolWrite(toolId);
+  return {
+    getMessage: ({ name }) =>
+      `“${name}” will be deleted for good, with its maintenance history and reminder.`,
+    onDelete() {
+      writeTool((database) => deleteTool(database, toolId));
+      // An Undo for the tool's history would seem to offer the tool back.
+      hideSnackbar();
+    },
+    isShownOnPreviousScreen: true,
+  };
+}

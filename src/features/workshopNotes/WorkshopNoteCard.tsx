@@ -1,0 +1,71 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Badge } from '@/components/Badge';
+import { Card } from '@/components/Card';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { toCalendarDate } from '@/core/dates';
+import { joinDetails } from '@/core/formatter';
+import { spacing } from '@/core/theme';
+import type { WorkshopNoteWithPhotos } from '@/db/workshopNotes';
+import { openPhotoViewer } from '@/features/photos/openPhotoViewer';
+import { PhotoImage } from '@/features/photos/PhotoImage';
+import { useFormatter } from '@/stores/formatter';
+
+const EXCERPT_LINE_COUNT = 4;
+// More characters than those lines hold, so that only `numberOfLines` cuts the visible text.
+const EXCERPT_LENGTH = 400;
+
+export function WorkshopNoteCard({ note }: { note: WorkshopNoteWithPhotos }): ReactNode {
+  const { formatDate } = useFormatter();
+  const dateText = formatDate(toCalendarDate(new Date(note.createdAt)));
+  const excerpt = note.body.trim().slice(0, EXCERPT_LENGTH);
+  const [photo, ...otherPhotos] = note.photos;
+  return (
+    <Card style={styles.card}>
+      <Touchable
+        label={joinDetails([note.title, dateText, excerpt])}
+        onPress={() =>
+          router.navigate({ pathname: '/workshop-note-editor', params: { noteId: note.id } })
+        }
+        style={styles.texts}
+      >
+        <Text variant="caption" color="textSecondary">
+          {dateText}
+        </Text>
+        <Text variant="heading" numberOfLines={2}>
+          {note.title}
+        </Text>
+        {excerpt !== '' && (
+          <Text variant="small" color="textSecondary" numberOfLines={EXCERPT_LINE_COUNT}>
+            {excerpt}
+          </Text>
+        )}
+      </Touchable>
+      {photo && (
+        <Touchable
+          label={`View photo of ${note.title}`}
+          onPress={() => openPhotoViewer(photo)}
+          style={styles.thumbnail}
+        >
+          <PhotoImage fileUri={photo.fileUri} style={styles.image} />
+          {otherPhotos.length > 0 && (
+            <View style={styles.badge}>
+              <Badge label={`+${otherPhotos.length}`} tone="primary" />
+            </View>
+          )}
+        </Touchable>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', padding: 0 },
+  texts: { flex: 1, gap: spacing.xs, padding: spacing.lg },
+  thumbnail: { alignSelf: 'flex-start', margin: spacing.lg, marginLeft: 0 },
+  image: { width: 80, height: 80 },
+  badge: { position: 'absolute', right: spacing.xs, bottom: spacing.xs },
+});

@@ -1,0 +1,62 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import * as z from 'zod';
+
+import { EditorScreen } from '@/components/form/EditorScreen';
+import { TextField } from '@/components/form/TextField';
+import { useEditorForm } from '@/components/form/useEditorForm';
+import { useEditorTarget } from '@/components/form/useEditorTarget';
+import { workshopNoteFieldsSchema } from '@/core/records/workshopNote';
+import { deleteWorkshopNote, getWorkshopNote, saveWorkshopNote } from '@/db/workshopNotes';
+import { editablePhotoSchema, getPhotoChanges } from '@/features/photos/editablePhoto';
+import { PhotoListField } from '@/features/photos/PhotoListField';
+import { SinglePhotoField } from '@/features/photos/SinglePhotoField';
+import { usePhotoWrite } from '@/features/photos/usePhotoWrite';
+
+/** `photos` is `[null]` for a note without a photo. Only an imported note has several. */
+const noteFormSchema = workshopNoteFieldsSchema.extend({
+  photos: z.array(editablePhotoSchema.nullable()),
+});
+
+export function WorkshopNoteEditorScreen(): ReactNode {
+  const { noteId } = useLocalSearchParams<{ noteId?: string }>();
+  const writePhotos = usePhotoWrite();
+  const target = useEditorTarget(getWorkshopNote, noteId);
+  const { title = '', body = '', photos: savedPhotos = [] } = target.record ?? {};
+  const form = useEditorForm(noteFormSchema, {
+    title,
+    body,
+    photos: savedPhotos.length > 0 ? savedPhotos : [null],
+  });
+  const { control } = form;
+
+  async function saveValues({ photos, ...fields }: z.output<typeof noteFormSchema>): Promise<void> {
+    const editedPhotos = photos.filter((photo) => photo !== null);
+    const photoChanges = getPhotoChanges(savedPhotos, editedPhotos);
+    await writePhotos(
+      (database, { now }) => saveWorkshopNote(database, target.id, fields, photoChanges, now),
+      editedPhotos,
+    );
+  }
+
+  return (
+    <EditorScreen
+      noun="note"
+      target={target}
+      form={form}
+      onSave={saveValues}
+      deletion={{
+        getMessage: () => `“${title}” will be deleted for good, with any photo it has.`,
+        onDelete: ({ id }) => writePhotos((database) => deleteWorkshopNote(database, id)),
+      }}
+    >
+      <TextField control={control} name="title" label="Title" isRequired />
+      <TextField control={control} name="body" label="Note" multiline />
+      {savedPhotos.length > 1 ? (
+        <PhotoListField control={control} name="photos" label="Photos" limit={savedPhotos.length} />
+      ) : (
+        <SinglePhotoField control={control} name="photos.0" />
+      )}
+    </EditorScreen>
+  );
+}

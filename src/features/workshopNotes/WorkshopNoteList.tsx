@@ -1,0 +1,45 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import { NOTEBOOK_DRAWING } from '@/components/drawings';
+import { EmptyState, NoMatchesState } from '@/components/EmptyState';
+import { List } from '@/components/List';
+import { useSearch } from '@/components/useSearch';
+import type { WorkshopNoteWithPhotos } from '@/db/workshopNotes';
+
+import { WorkshopNoteCard } from './WorkshopNoteCard';
+
+interface WorkshopNoteListProps {
+  notes: WorkshopNoteWithPhotos[];
+  query: string;
+  onClearQuery: () => void;
+}
+
+function getSearchText({ title, body }: WorkshopNoteWithPhotos): string {
+  return `${title} ${body}`;
+}
+
+function renderNote({ item }: { item: WorkshopNoteWithPhotos }): ReactElement {
+  return <WorkshopNoteCard note={item} />;
+}
+
+export function WorkshopNoteList({ notes, query, onClearQuery }: WorkshopNoteListProps): ReactNode {
+  const visibleNotes = useSearch(notes, getSearchText, query);
+  const [newestNote] = notes;
+  if (!newestNote) {
+    return (
+      <EmptyState
+        drawing={NOTEBOOK_DRAWING}
+        title="No notes yet"
+        message="Keep what you learn about tidying and looking after your workshop."
+      />
+    );
+  }
+  return (
+    <List
+      data={visibleNotes}
+      renderItem={renderNote}
+      scrollResetKey={`${query}|${newestNote.id}`}
+      emptyState={<NoMatchesState onClear={onClearQuery} />}
+    />
+  );
+}
