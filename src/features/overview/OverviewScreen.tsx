@@ -1,7 +1,90 @@
-import type { ReactNode } from 'react';
+import { router } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import Settings from 'lucide-react-native/icons/settings';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { IconButton } from '@/components/IconButton';
+import { List } from '@/components/List';
 import { Screen } from '@/components/screen/Screen';
+import { Text } from '@/components/Text';
+import { spacing } from '@/core/theme';
+import { useToday } from '@/stores/appState';
+import { useDatabaseQuery } from '@/stores/database';
+
+import { DispositionCard } from './DispositionCard';
+import { getOverview, type Overview } from './getOverview';
+import { MonthlyChart } from './MonthlyChart';
+import { GROWTH_RINGS_DRAWING } from './overviewDrawings';
+import { SpendingCard } from './SpendingCard';
+import { StatusCounts } from './StatusCounts';
+import type { TimelineItem } from './timeline';
+import { TimelineWorkRow, TimelineYearRow } from './TimelineRows';
+import { TotalCards } from './TotalCards';
+
+function renderTimelineItem({ item }: { item: TimelineItem }): ReactElement {
+  return item.type === 'year' ? <TimelineYearRow year={item} /> : <TimelineWorkRow entry={item} />;
+}
+
+function getItemType(item: TimelineItem): string {
+  return item.type;
+}
+
+function Statistics({ overview }: { overview: Overview }): ReactNode {
+  return (
+    <View style={styles.statistics}>
+      <TotalCards overview={overview} />
+      {overview.workCount > 0 && <StatusCounts statusCounts={overview.statusCounts} />}
+      <SpendingCard spending={overview.spending} />
+      {overview.workCount > 0 ? (
+        <>
+          <MonthlyChart monthlyCounts={overview.monthlyCounts} />
+          <DispositionCard overview={overview} />
+          <Text role="heading" variant="title" style={styles.timelineTitle}>
+            Timeline
+          </Text>
+        </>
+      ) : (
+        <EmptyState
+          isCompact
+          drawing={GROWTH_RINGS_DRAWING}
+          title="Your timeline starts here"
+          message="Add a work to see your months and years at the bench add up."
+        />
+      )}
+    </View>
+  );
+}
 
 export function OverviewScreen(): ReactNode {
-  return <Screen kind="tab" title="Overview" />;
+  const overview = useDatabaseQuery(getOverview, useToday());
+  return (
+    <Screen
+      kind="tab"
+      title="Overview"
+      actions={
+        <IconButton label="Settings" icon={Settings} onPress={() => router.navigate('/settings')} />
+      }
+      footer={
+        overview.workCount === 0 && (
+          <Button label="Add work" icon={Plus} onPress={() => router.navigate('/work-editor')} />
+        )
+      }
+    >
+      <List
+        data={overview.timeline}
+        renderItem={renderTimelineItem}
+        getItemType={getItemType}
+        ItemSeparatorComponent={null}
+        ListHeaderComponent={<Statistics overview={overview} />}
+      />
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  statistics: { gap: spacing.md },
+  timelineTitle: { marginTop: spacing.md },
+});

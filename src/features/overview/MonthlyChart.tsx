@@ -1,0 +1,125 @@
+import { useMemo, type ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { BarChart, type stackDataItem } from 'react-native-gifted-charts';
+
+import { Text } from '@/components/Text';
+import { spacing } from '@/core/theme';
+import { useFormatter } from '@/stores/formatter';
+import { createThemedStyles, useTheme } from '@/stores/theme';
+
+import type { MonthlyCount } from './monthlyCounts';
+import { createMonthFormatter } from './monthFormatter';
+import { OverviewCard } from './OverviewCard';
+
+const MAX_BAR_HEIGHT = 80;
+const BAR_TO_COLUMN_RATIO = 0.64;
+const BAR_RADIUS = 3;
+const TOP_LABEL_HEIGHT = 20;
+/** Keeps a single work from drawing a full-height bar. */
+const MIN_SCALE_VALUE = 3;
+/** The screen margin, card padding and card border on both sides. */
+const HORIZONTAL_INSET = 2 * (spacing.lg + spacing.lg + 1);
+/** Twelve columns leave no room for larger labels. */
+const MAX_LABEL_SCALE = 1.15;
+
+function ChartLabel({ text, isStrong }: { text: string; isStrong?: boolean }): ReactNode {
+  return (
+    <Text
+      variant={isStrong ? 'captionStrong' : 'caption'}
+      color={isStrong ? 'text' : 'textSecondary'}
+      isCentered
+      maxFontSizeMultiplier={MAX_LABEL_SCALE}
+    >
+      {text}
+    </Text>
+  );
+}
+
+function Legend(): ReactNode {
+  const styles = useStyles();
+  return (
+    <View aria-hidden style={styles.legend}>
+      <View style={[styles.swatch, styles.finished]} />
+      <ChartLabel text="Finished" />
+      <View style={[styles.swatch, styles.unfinished, styles.secondSwatch]} />
+      <ChartLabel text="Unfinished" />
+    </View>
+  );
+}
+
+export function MonthlyChart({ monthlyCounts }: { monthlyCounts: MonthlyCount[] }): ReactNode {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const { locale } = useFormatter();
+  const { formatInitial, describeCounts } = useMemo(() => createMonthFormatter(locale), [locale]);
+  const chartWidth = useWindowDimensions().width - HORIZONTAL_INSET;
+  const columnWidth = chartWidth / monthlyCounts.length;
+  const barWidth = Math.round(columnWidth * BAR_TO_COLUMN_RATIO);
+  const totals = monthlyCounts.map((counts) => counts.finishedCount + counts.unfinishedCount);
+
+  const bars = monthlyCounts.map(
+    ({ month, finishedCount, unfinishedCount }, index): stackDataItem => ({
+      stacks: [
+        { value: finishedCount, color: colors.primary },
+        {
+          value: unfinishedCount,
+          color: colors.warningSoft,
+          innerBarComponent: () =>
+            unfinishedCount > 0 && <View style={[styles.outline, styles.unfinished]} />,
+        },
+      ],
+      labelComponent: () => (
+        <ChartLabel text={formatInitial(month)} isStrong={index === monthlyCounts.length - 1} />
+      ),
+      topLabelComponent: () => <ChartLabel text={String(totals[index])} />,
+      // Wider than the bar, so that a count of three or four digits does not wrap.
+      topLabelContainerStyle: [styles.topLabel, { width: 3 * barWidth, left: -barWidth }],
+    }),
+  );
+
+  return (
+    <OverviewCard title="Works per month" accessory={<Legend />}>
+      <View accessible role="img" aria-label={describeCounts(monthlyCounts)}>
+        <View importantForAccessibility="no-hide-descendants" style={styles.chart}>
+          <BarChart
+            stackData={bars}
+            width={chartWidth}
+            height={MAX_BAR_HEIGHT}
+            maxValue={Math.max(MIN_SCALE_VALUE, ...totals)}
+            noOfSections={1}
+            barWidth={barWidth}
+            spacing={columnWidth - barWidth}
+            initialSpacing={(columnWidth - barWidth) / 2}
+            endSpacing={0}
+            stackBorderTopLeftRadius={BAR_RADIUS}
+            stackBorderTopRightRadius={BAR_RADIUS}
+            xAxisColor={colors.border}
+            yAxisThickness={0}
+            yAxisLabelWidth={0}
+            yAxisExtraHeight={TOP_LABEL_HEIGHT}
+            hideYAxisText
+            hideRules
+            disablePress
+            disableScroll
+          />
+        </View>
+      </View>
+    </OverviewCard>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  chart: { pointerEvents: 'none' },
+  topLabel: { top: -TOP_LABEL_HEIGHT, height: TOP_LABEL_HEIGHT },
+  legend: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  swatch: { width: 10, height: 10, borderRadius: 2 },
+  secondSwatch: { marginLeft: spacing.xs },
+  outline: { flex: 1, borderTopLeftRadius: BAR_RADIUS, borderTopRightRadius: BAR_RADIUS },
+  finished: { backgroundColor: colors.primary },
+  // Outlined, so that the two series differ in more than colour.
+  unfinished: {
+    borderWidth: 1.5,
+    borderColor: colors.warning,
+    backgroundColor: colors.warningSoft,
+  },
+}));

@@ -1,0 +1,69 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '@/components/Card';
+import { Text } from '@/components/Text';
+import { joinDetails } from '@/core/formatter';
+import { spacing } from '@/core/theme';
+
+interface OverviewCardProps extends PropsWithChildren {
+  title: string;
+  /** Shown at the end of the title's line, or under it if they do not fit together. */
+  accessory?: ReactNode;
+}
+
+export function OverviewCard({ title, accessory, children }: OverviewCardProps): ReactNode {
+  return (
+    <Card style={styles.card}>
+      <View style={styles.row}>
+        <Text role="heading" variant="heading">
+          {title}
+        </Text>
+        {accessory}
+      </View>
+      {children}
+    </Card>
+  );
+}
+
+interface FigureRowProps {
+  label: string;
+  value: string;
+  detail?: string | false;
+}
+
+export function FigureRow({ label, value, detail }: FigureRowProps): ReactNode {
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={joinDetails([label, value, detail])}
+      style={styles.row}
+    >
+      <View style={styles.label}>
+        <Text>{label}</Text>
+        {!!detail && (
+          <Text variant="small" color="textSecondary">
+            {detail}
+          </Text>
+        )}
+      </View>
+      <Text variant="bodyStrong" isTabular style={styles.value}>
+        {value}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.sm },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+  label: { flexShrink: 1 },
+  value: { flexShrink: 1, alignSelf: 'flex-start', marginLeft: 'auto' },
+});

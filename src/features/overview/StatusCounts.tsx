@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { joinDetails } from '@/core/formatter';
+import { WORK_STATUSES } from '@/core/records/work';
+import { radii, sizes, spacing, tones } from '@/core/theme';
+import { openWorkList } from '@/features/works/list/workListState';
+import { STATUS_LABELS, STATUS_TONES } from '@/features/works/workLabels';
+import { useFormatter } from '@/stores/formatter';
+import { useTheme } from '@/stores/theme';
+
+import type { Overview } from './getOverview';
+
+const MIN_SINGLE_ROW_WINDOW_WIDTH = 360;
+
+/** A button for each status, which opens the Works list with that filter. */
+export function StatusCounts({ statusCounts }: Pick<Overview, 'statusCounts'>): ReactNode {
+  const { colors } = useTheme();
+  const { formatCount, formatNumber } = useFormatter();
+  const { width, fontScale } = useWindowDimensions();
+  const flexBasis = width / fontScale >= MIN_SINGLE_ROW_WINDOW_WIDTH ? '20%' : '40%';
+  return (
+    <View style={styles.buttons}>
+      {WORK_STATUSES.map((status) => {
+        const { foreground, background } = tones[STATUS_TONES[status]];
+        return (
+          <Touchable
+            key={status}
+            label={joinDetails([STATUS_LABELS[status], formatCount(statusCounts[status], 'work')])}
+            onPress={() => openWorkList(status)}
+            style={[styles.button, { flexBasis, backgroundColor: colors[background] }]}
+          >
+            <Text variant="heading" color={foreground}>
+              {formatNumber(statusCounts[status])}
+            </Text>
+            <Text variant="captionStrong" color={foreground} isCentered>
+              {STATUS_LABELS[status]}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  button: {
+    flexGrow: 1,
+    minHeight: sizes.mainAction,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingVertical: spacing.sm,
+    borderRadius: radii.control,
+  },
+});

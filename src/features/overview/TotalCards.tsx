@@ -1,0 +1,65 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '@/components/Card';
+import { Text } from '@/components/Text';
+import { roundHalfUp } from '@/core/decimal';
+import { joinDetails } from '@/core/formatter';
+import { spacing } from '@/core/theme';
+import { useFormatter } from '@/stores/formatter';
+
+import type { Overview } from './getOverview';
+
+interface TotalCardProps {
+  label: string;
+  value: string;
+  detail: string | false;
+}
+
+function TotalCard({ label, value, detail }: TotalCardProps): ReactNode {
+  return (
+    <Card
+      accessible
+      role="group"
+      aria-label={joinDetails([label, value, detail])}
+      style={styles.card}
+    >
+      <Text variant="small" color="textSecondary">
+        {label}
+      </Text>
+      <Text variant="title">{value}</Text>
+      {!!detail && (
+        <Text variant="small" color="textSecondary">
+          {detail}
+        </Text>
+      )}
+    </Card>
+  );
+}
+
+export function TotalCards({ overview }: { overview: Overview }): ReactNode {
+  const { formatNumber } = useFormatter();
+  const { workCount, currentYearWorkCount, totalHours } = overview;
+  const hasWorks = workCount > 0;
+  const averageHours = hasWorks ? roundHalfUp(totalHours / workCount, 1).toNumber() : 0;
+  return (
+    <View style={styles.cards}>
+      <TotalCard
+        label="Works"
+        value={formatNumber(workCount)}
+        detail={hasWorks && `${formatNumber(currentYearWorkCount)} this year`}
+      />
+      <TotalCard
+        label="Hours"
+        value={formatNumber(totalHours)}
+        detail={hasWorks && `${formatNumber(averageHours)} per work`}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  cards: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  // The cards share a line equally, until a long figure moves the second to its own line.
+  card: { flexGrow: 1, minWidth: '47%', paddingVertical: spacing.md },
+});
