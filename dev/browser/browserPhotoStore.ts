@@ -1,22 +1,33 @@
+import { createStore, del, entries, get, set } from 'idb-keyval';
 
 import { stageImage } from '@/services/device/stageImage';
 import type { PhotoStore } from '@/services/photoStore';
-import { createStore, del, entries, set } from 'idb-keyval';
+
+const blobStore = createStore('photos', 'blobs');
+const objectUrls = new Map<string, string>();
+
+export async function readPhotoBlob(fileUri: string): Promise<Blob> {
+  const blob = await get<Blob>(fileUri, blobStore);
+  if (!blob) throw new Error(`No blob is stored for fileUri "${fileUri}"`);
+  return blob;
+}
+
+export async function savePhotoBlob(fileUri: string, blob: Blob): Promise<void> {
+  await set(fileUri, blob, blobStore);
+  objectUrls.set(fileUri, URL.createObjectURL(blob));
+}
 
 /** Keeps photo files as blobs in IndexedDB, keyed by `fileUri`. */
 export async function openBrowserPhotoStore(): Promise<PhotoStore> {
-  const blobStore = createStore('photos', 'blobs');
-  const storedBlobs = await entries<string, Blob>(blobStore);
-  const objectUrls = new Map(
-    storedBlobs.map(([fileUri, blob]) => [fileUri, URL.createObjectURL(blob)]),
-  );
+  for (const [fileUri, blob] of await entries<string, Blob>(blobStore)) {
+    objectUrls.set(fileUri, URL.createObjectURL(blob));
+  }
 
   return {
     stageImage,
     async saveFile(stagedUri, fileUri) {
-      const blob = await (await fetch(stagedUri)).blob();
-      await set(fileUri, blob, blobStore);
-      objectUrls.set(fileUri, URL.createObjectURL(blob));
+      const response = await fetch(stagedUri);
+      await savePhotoBlob(fileUri, await response.blob());
     },
     async deleteFile(fileUri) {
       objectUrls.delete(fileUri);

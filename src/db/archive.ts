@@ -62,6 +62,13 @@ export function countRecords(database: Database): RecordCounts {
   );
 }
 
+/** Maps the id of each photo to its `fileUri`. */
+export function readPhotoFileUris(database: Database): Map<string, string> {
+  return new Map(
+    database.values<[string, string]>(sql`SELECT ${photos.id}, ${photos.fileUri} FROM ${photos}`),
+  );
+}
+
 /** Lists the photo rows whose file none of `keptPhotos` refers to. */
 export function listPhotosExcept(database: Database, keptPhotos: Photo[]): Photo[] {
   const keptFileUris = JSON.stringify(keptPhotos.map((photo) => photo.fileUri));

@@ -28,13 +28,6 @@ export function readCategoryNames(database: Database): Map<string, string> {
   );
 }
 
-/** Maps the id of each photo to its `fileUri`. */
-export function readPhotoFileUris(database: Database): Map<string, string> {
-  return new Map(
-    database.values<[string, string]>(sql`SELECT ${photos.id}, ${photos.fileUri} FROM ${photos}`),
-  );
-}
-
 export function readWorkStates(database: Database): Map<string, WorkState> {
   const states = database.all<WorkState>(
     sql`SELECT ${works.id}, ${works.lastActivityAt}, ${works.coverPhotoId} FROM ${works}`,

@@ -1,6 +1,7 @@
 import type { Instant } from '@/core/dates';
 import {
   mapTables,
+  readPhotoFileUris,
   upsertArchive,
   type Archive,
   type RecordCounts,
@@ -8,7 +9,6 @@ import {
 } from '@/db/archive';
 import {
   readCategoryNames,
-  readPhotoFileUris,
   readUpdateTimes,
   readWorkStates,
   releaseCategoryNames,

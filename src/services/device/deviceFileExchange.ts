@@ -1,7 +1,47 @@
+import * as DocumentPicker from 'expo-document-picker';
+import { Directory, File } from 'expo-file-system';
 import * as Sharing from 'expo-sharing';
+import { Platform } from 'react-native';
 
-import type { FileExchange } from '../fileExchange';
+import type { FileExchange, PickedDirectory, PickedFile, TextFile } from '../fileExchange';
+import { createDevicePickedDirectory } from './devicePickedDirectory';
+import { writeCacheFile } from './writeCacheFile';
+
+function shareFile(uri: string, mimeType: string): Promise<void> {
+  return Sharing.shareAsync(uri, { mimeType });
+}
+
+async function shareTextFile(textFile: TextFile): Promise<void> {
+  const file = await writeCacheFile(textFile);
+  await shareFile(file.uri, textFile.mimeType);
+}
+
+async function pickFile(): Promise<PickedFile | null> {
+  const { assets } = await DocumentPicker.getDocumentAsync({
+    // Android providers can give JSON another MIME type, so the content decides.
+    type: '*/*',
+    // `File` reads Android's content:// URI directly; the cache copy is unreadable in Expo Go.
+    copyToCacheDirectory: Platform.OS !== 'android',
+  });
+  const asset = assets?.[0];
+  if (!asset) return null;
+  return {
+    name: asset.name,
+    byteCount: asset.size ?? 0,
+    readBytes: () => new File(asset.uri).bytes(),
+  };
+}
+
+async function pickDirectory(): Promise<PickedDirectory | null> {
+  try {
+    return createDevicePickedDirectory(await Directory.pickDirectoryAsync());
+  } catch (error) {
+    // Cancelling rejects, and on iOS the error has no `code`.
+    if (String(error).includes('cancelled by the user')) return null;
+    throw error;
+  }
+}
 
 export function createDeviceFileExchange(): FileExchange {
-  return { shareFile: (uri, mimeType) => Sharing.shareAsync(uri, { mimeType }) };
+  return { shareFile, shareTextFile, pickFile, pickDirectory };
 }

@@ -1,0 +1,1 @@
+export { CopyPhotosScreen as default } from '@/features/backup/photoTransfer/PhotoTransferScreen';

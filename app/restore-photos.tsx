@@ -1,0 +1,1 @@
+export { RestorePhotosScreen as default } from '@/features/backup/photoTransfer/PhotoTransferScreen';

@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Card } from '@/components/Card';
+import { Text } from '@/components/Text';
+import { joinDetails } from '@/core/formatter';
+import { spacing } from '@/core/theme';
+import { useFormatter } from '@/stores/formatter';
+import { createThemedStyles } from '@/stores/theme';
+
+export interface CountRow {
+  label: string;
+  count: number;
+  detail?: string;
+}
+
+/** The final counts of an import or a photo transfer. */
+export function CountCard({ rows }: { rows: CountRow[] }): ReactNode {
+  const styles = useStyles();
+  const { formatNumber } = useFormatter();
+  return (
+    <Card style={styles.card}>
+      {rows.map(({ label, count, detail }, index) => (
+        <View
+          key={label}
+          accessible
+          role="group"
+          aria-label={joinDetails([`${label}: ${formatNumber(count)}`, detail])}
+          style={[styles.row, index > 0 && styles.separated]}
+        >
+          <View style={styles.total}>
+            <Text variant="bodyStrong" style={styles.label}>
+              {label}
+            </Text>
+            <Text variant="heading" isTabular color={count > 0 ? 'text' : 'textSecondary'}>
+              {formatNumber(count)}
+            </Text>
+          </View>
+          {!!detail && (
+            <Text variant="small" color="textSecondary">
+              {detail}
+            </Text>
+          )}
+        </View>
+      ))}
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  card: { paddingVertical: spacing.xs },
+  row: { gap: spacing.xs, paddingVertical: spacing.md },
+  separated: { borderTopWidth: 1, borderTopColor: colors.border },
+  total: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.md },
+  label: { flex: 1 },
+}));

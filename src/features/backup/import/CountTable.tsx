@@ -1,0 +1,73 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Text } from '@/components/Text';
+import { spacing } from '@/core/theme';
+import type { RecordCounts } from '@/db/archive';
+import { useFormatter } from '@/stores/formatter';
+import { createThemedStyles } from '@/stores/theme';
+
+import { capitalizeText, listNonEmptyTables, RECORD_NOUNS } from '../recordLabels';
+
+interface CountTableProps {
+  fileCounts: RecordCounts;
+  storedCounts: RecordCounts;
+}
+
+/** The file's record counts beside this phone's. */
+export function CountTable({ fileCounts, storedCounts }: CountTableProps): ReactNode {
+  const styles = useStyles();
+  const { formatNumber } = useFormatter();
+  const tableNames = listNonEmptyTables(fileCounts, storedCounts);
+  if (tableNames.length === 0) return null;
+  return (
+    <View>
+      <View aria-hidden style={[styles.row, styles.header]}>
+        <View style={styles.label} />
+        <Text variant="caption" color="textSecondary" style={styles.count}>
+          In the file
+        </Text>
+        <Text variant="caption" color="textSecondary" style={styles.count}>
+          This phone
+        </Text>
+      </View>
+      {tableNames.map((tableName) => {
+        const label = capitalizeText(RECORD_NOUNS[tableName].plural);
+        const fileCount = formatNumber(fileCounts[tableName]);
+        const storedCount = formatNumber(storedCounts[tableName]);
+        return (
+          <View
+            key={tableName}
+            accessible
+            role="group"
+            aria-label={`${label}: ${fileCount} in the file, ${storedCount} on this phone`}
+            style={styles.row}
+          >
+            <Text variant="small" style={styles.label}>
+              {label}
+            </Text>
+            <Text variant="smallStrong" isTabular maxFontSizeMultiplier={1.4} style={styles.count}>
+              {fileCount}
+            </Text>
+            <Text
+              variant="small"
+              color="textSecondary"
+              isTabular
+              maxFontSizeMultiplier={1.4}
+              style={styles.count}
+            >
+              {storedCount}
+            </Text>
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  row: { flexDirection: 'row', alignItems: 'baseline', paddingVertical: spacing.xs },
+  header: { marginBottom: spacing.xs, borderBottomWidth: 1, borderBottomColor: colors.border },
+  label: { flex: 2 },
+  count: { flex: 1, textAlign: 'right' },
+}));

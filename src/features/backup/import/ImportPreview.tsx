@@ -1,0 +1,94 @@
+import Coins from 'lucide-react-native/icons/coins';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { Screen } from '@/components/screen/Screen';
+import { Text } from '@/components/Text';
+import { joinDetails } from '@/core/formatter';
+import { spacing } from '@/core/theme';
+import { countRecords, mapTables } from '@/db/archive';
+import { useServices } from '@/services/services';
+import { useDatabaseQuery } from '@/stores/database';
+import { showConfirmation } from '@/stores/dialog';
+import { useFormatter } from '@/stores/formatter';
+
+import type { Backup } from '../backupFormat';
+import { Notice } from '../Notice';
+import { sumCounts } from '../recordLabels';
+import { CountTable } from './CountTable';
+import { describeReplacement } from './describeReplacement';
+import { useImport } from './useImport';
+
+interface ImportPreviewProps {
+  fileName: string;
+  backup: Backup;
+}
+
+export function ImportPreview({ fileName, backup }: ImportPreviewProps): ReactNode {
+  const services = useServices();
+  const formatter = useFormatter();
+  const startImport = useImport(backup);
+  const storedCounts = useDatabaseQuery(countRecords);
+  const fileCounts = mapTables((tableName) => backup[tableName].length);
+  const fileCurrency = backup.settings.currency ?? formatter.currency;
+
+  function confirmReplacement(): void {
+    showConfirmation({
+      title: 'Replace everything on this phone?',
+      message: describeReplacement(services, backup, formatter),
+      confirmLabel: 'Replace',
+      isDestructive: true,
+      onConfirm: () => startImport('replace'),
+    });
+  }
+
+  return (
+    <Screen
+      kind="detail"
+      title="Import"
+      isScrollable
+      footer={
+        <>
+          <Button label="Merge" onPress={() => startImport('merge')} />
+          <Button variant="danger" label="Replace all" onPress={confirmReplacement} />
+        </>
+      }
+    >
+      {fileCurrency !== formatter.currency && (
+        <Notice
+          icon={Coins}
+          title={`This file’s prices are in ${fileCurrency}`}
+          message={`Merge shows them as ${formatter.currency} without converting. Replace all switches to ${fileCurrency}.`}
+        />
+      )}
+      <Card style={styles.card}>
+        <View>
+          <Text role="heading" variant="heading">
+            Backup of {formatter.formatDateTime(backup.exportedAt)}
+          </Text>
+          <Text variant="small" color="textSecondary" numberOfLines={2}>
+            {joinDetails([formatter.formatCount(sumCounts(fileCounts), 'record'), fileName])}
+          </Text>
+        </View>
+        <CountTable fileCounts={fileCounts} storedCounts={storedCounts} />
+      </Card>
+      <View style={styles.modes}>
+        <Text variant="small" color="textSecondary">
+          <Text variant="smallStrong">Merge</Text> adds what this phone lacks and keeps the newer
+          version of each record. It deletes nothing.
+        </Text>
+        <Text variant="small" color="textSecondary">
+          <Text variant="smallStrong">Replace all</Text> deletes this phone’s records first, and
+          takes the file’s settings too. Use it on a new phone.
+        </Text>
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.sm },
+  modes: { gap: spacing.sm },
+});

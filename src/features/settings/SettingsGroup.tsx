@@ -1,0 +1,37 @@
+import { Children, type PropsWithChildren, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Card } from '@/components/Card';
+import { Text } from '@/components/Text';
+import { spacing } from '@/core/theme';
+import { createThemedStyles } from '@/stores/theme';
+
+interface SettingsGroupProps extends PropsWithChildren {
+  title: string;
+  /** Shown under the card. */
+  footer?: ReactNode;
+}
+
+/** A titled card with a rule between its children. */
+export function SettingsGroup({ title, footer, children }: SettingsGroupProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.group}>
+      <Text role="heading" variant="heading">
+        {title}
+      </Text>
+      <Card style={styles.card}>
+        {Children.map(children, (child, index) => (
+          <View style={index > 0 && styles.separated}>{child}</View>
+        ))}
+      </Card>
+      {footer}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  group: { gap: spacing.sm, marginBottom: spacing.xs },
+  card: { paddingVertical: spacing.xs },
+  separated: { borderTopWidth: 1, borderTopColor: colors.border },
+}));

@@ -1,0 +1,60 @@
+import Constants from 'expo-constants';
+import { router } from 'expo-router';
+import Tags from 'lucide-react-native/icons/tags';
+import type { ReactNode } from 'react';
+
+import { Screen } from '@/components/screen/Screen';
+import { toOptions } from '@/components/SegmentedControl';
+import { Text } from '@/components/Text';
+import type { ThemePreference, UnitSystem } from '@/core/preferences';
+import { REFERENCE_CONTENT_VERSION } from '@/features/knowledge/referenceEntries';
+import { updatePreferences, usePreferences } from '@/stores/preferences';
+
+import { BackupGroups } from './BackupGroups';
+import { CurrencyRow } from './CurrencyRow';
+import { SettingsGroup } from './SettingsGroup';
+import { LinkRow, SegmentedRow, ValueRow } from './settingsRows';
+
+const THEME_OPTIONS = toOptions<ThemePreference>({
+  light: 'Light',
+  dark: 'Dark',
+  system: 'System',
+});
+const UNIT_OPTIONS = toOptions<UnitSystem>({ metric: 'Millimetres', imperial: 'Inches' });
+
+export function SettingsScreen(): ReactNode {
+  const preferences = usePreferences();
+  return (
+    <Screen kind="detail" title="Settings" isScrollable>
+      <SettingsGroup title="General">
+        <SegmentedRow
+          label="Appearance"
+          options={THEME_OPTIONS}
+          value={preferences.theme}
+          onChange={(theme) => updatePreferences({ theme })}
+        />
+        <SegmentedRow
+          label="Lengths"
+          options={UNIT_OPTIONS}
+          value={preferences.unitSystem}
+          onChange={(unitSystem) => updatePreferences({ unitSystem })}
+        />
+        <CurrencyRow />
+        <LinkRow icon={Tags} label="Categories" onPress={() => router.navigate('/categories')} />
+      </SettingsGroup>
+      <BackupGroups />
+      <SettingsGroup
+        title="About"
+        footer={
+          <Text variant="small" color="textSecondary">
+            Kerfbook has no account and never goes online. Uninstalling it erases your records and
+            photos, so keep a backup somewhere else.
+          </Text>
+        }
+      >
+        <ValueRow label="App version" value={Constants.expoConfig?.version} />
+        <ValueRow label="Reference content version" value={REFERENCE_CONTENT_VERSION} />
+      </SettingsGroup>
+    </Screen>
+  );
+}

@@ -1,0 +1,54 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ComponentProps, ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import { Icon } from '@/components/Icon';
+import { ListRow, type ListRowProps } from '@/components/ListRow';
+import { SegmentedControl } from '@/components/SegmentedControl';
+import { Text } from '@/components/Text';
+import { spacing } from '@/core/theme';
+import { useExclusiveAction } from '@/features/backup/useExclusiveAction';
+import { useTheme } from '@/stores/theme';
+
+/** Shows a spinner, and ignores presses, while an asynchronous `onPress` runs. */
+export function ActionRow({ onPress, ...props }: ListRowProps): ReactNode {
+  const { colors } = useTheme();
+  const { isRunning, runAction } = useExclusiveAction(onPress);
+  const spinner = isRunning && <ActivityIndicator aria-hidden color={colors.primary} />;
+  return <ListRow {...props} trailing={spinner} onPress={runAction} />;
+}
+
+/** Opens a screen or a sheet. */
+export function LinkRow(props: ListRowProps): ReactNode {
+  return <ListRow {...props} trailing={<Icon icon={ChevronRight} color="textSecondary" />} />;
+}
+
+export function SegmentedRow<Value>(
+  props: ComponentProps<typeof SegmentedControl<Value>>,
+): ReactNode {
+  return (
+    <View style={styles.segmentedRow}>
+      <Text aria-hidden variant="smallStrong">
+        {props.label}
+      </Text>
+      <SegmentedControl {...props} />
+    </View>
+  );
+}
+
+export function ValueRow({ label, value }: { label: string; value: ReactNode }): ReactNode {
+  return (
+    <View accessible style={styles.valueRow}>
+      <Text style={styles.valueLabel}>{label}</Text>
+      <Text color="textSecondary" isTabular>
+        {value}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  segmentedRow: { gap: spacing.sm, paddingVertical: spacing.md },
+  valueRow: { flexDirection: 'row', gap: spacing.md, paddingVertical: spacing.md },
+  valueLabel: { flex: 1 },
+});
