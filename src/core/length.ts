@@ -20,22 +20,30 @@ const METRIC_UNITS = [
 ];
 const FEET_AND_INCHES =
   /^(?:(.+?) ?(?:'|ft\.?|foot|feet)(?: ?[-,](?=.))? ?)?(?:(.+?) ?(?:"|ins?\.?|inch(?:es)?)?)?$/;
-const MIXED_NUMBER = /^(?:(\d+)(?: | ?- ?))?(\d+) ?\/ ?([1-9]\d*)$/;
+const MIXED_NUMBER = /^(?:(\d+)(?: | ?[-+] ?))?(\d+) ?\/ ?([1-9]\d*)$/;
 
+/** Maps fraction glyphs, dashes and quotes to ASCII, "8-foot" to "8 foot" and "and" to a space. */
 function normalizeLengthText(text: string): string {
-  return normalizeNumericText(text.replace(/[¼-¾⅐-⅞]/g, (glyph) => ` ${glyph.normalize('NFKD')}`))
+  return normalizeNumericText(text.replace(/[¼-¾⅐-⅞]/g, (glyph) => ` ${glyph.normalize('NFKD')} `))
     .toLowerCase()
     .replace(/[⁄∕]/g, '/')
-    .replace(/[‐-—]/g, '-')
+    .replace(/[‐-—−]/g, '-')
     .replace(/[′´`]/g, "'")
-    .replace(/''|[″“”„]/g, '"');
+    .replace(/''|[″“”„]/g, '"')
+    .replace(/(\d) ?-(?=[a-z])/g, '$1 ')
+    .replace(/ and /g, ' ');
 }
 
 function parseMixedNumber(text: string, decimalSeparator: string): Decimal | null {
-  const [, whole = '0', numerator, denominator] = MIXED_NUMBER.exec(text.trim()) ?? [];
-  if (numerator && denominator) return Decimal.div(numerator, denominator).plus(whole);
-  const value = parseDecimalInput(text, decimalSeparator);
-  return value === null ? null : new Decimal(value);
+  const [, whole, numerator, denominator] = MIXED_NUMBER.exec(text.trim()) ?? [];
+  if (!numerator || !denominator) {
+    const value = parseDecimalInput(text, decimalSeparator);
+    return value === null ? null : new Decimal(value);
+  }
+  const fraction = Decimal.div(numerator, denominator);
+  if (!whole) return fraction;
+  // "2 8/4" is a count and a thickness, or a typing error, but not a length.
+  return fraction.lessThan(1) ? fraction.plus(whole) : null;
 }
 
 function parseMillimetres(
@@ -73,9 +81,15 @@ export function parseLengthInput(
   return millimetres && roundHalfUp(millimetres, STORED_FRACTION_DIGITS).toNumber();
 }
 
-/** Formats `millimetres` as a mixed number of inches to the nearest 1/32, without a unit. */
+/**
+ * Formats `millimetres` as a mixed number of inches to the nearest 1/32, without a unit.
+ * A length that would round to 0, such as a veneer's thickness, becomes the nearest unit fraction.
+ */
 export function formatInches(millimetres: number): string {
-  const total = Math.round((millimetres / MM_PER_INCH) * INCH_DENOMINATOR);
+  const inches = Decimal.div(millimetres, MM_PER_INCH);
+  const total = roundHalfUp(inches.times(INCH_DENOMINATOR), 0).toNumber();
+  if (total === 0 && millimetres > 0) return `1/${Math.round(MM_PER_INCH / millimetres)}`;
+
   const whole = Math.floor(total / INCH_DENOMINATOR);
   let numerator = total % INCH_DENOMINATOR;
   if (numerator === 0) return String(whole);

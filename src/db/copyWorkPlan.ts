@@ -1,10 +1,8 @@
-import { eq, sql } from 'drizzle-orm';
-
 import { EMPTY_WORK_FIELDS } from '@/core/records/work';
 
 import type { Database, WriteContext } from './database';
-import { saveRecord } from './records';
-import { materialUses, workNotes, type Work } from './schema';
+import { listMaterialUses, saveMaterialUse } from './materialUses';
+import { workNotes, type Work } from './schema';
 import { listSteps, saveStep } from './steps';
 import { listWorkNotes } from './workNotes';
 import { saveWork } from './works';
@@ -33,13 +31,15 @@ export function copyWorkPlan(
     );
   }
 
-  const uses = database
-    .select()
-    .from(materialUses)
-    .where(eq(materialUses.workId, source.id))
-    .orderBy(materialUses.createdAt, sql`rowid`)
-    .all();
-  for (const use of uses) saveRecord(database, materialUses, createId(), { ...use, workId }, now);
+  for (const use of listMaterialUses(database, source.id)) {
+    const { timberId, hardwareId, freeText, amount, unit } = use;
+    saveMaterialUse(
+      database,
+      createId(),
+      { workId, timberId, hardwareId, freeText, amount, unit },
+      now,
+    );
+  }
 
   // A copied note keeps its `createdAt`, which the user sees as the date it was written.
   for (const note of listWorkNotes(database, source.id)) {

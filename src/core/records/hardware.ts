@@ -29,7 +29,7 @@ export const EMPTY_HARDWARE_FIELDS: HardwareFields = {
   name: '',
   category: 'other',
   quantity: 1,
-  unit: '',
+  unit: 'piece',
   unitPrice: null,
   lowStock: null,
   notes: '',

@@ -1,7 +1,39 @@
-import type { ReactNode } from 'react';
+import { router } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactNode } from 'react';
 
+import { Button } from '@/components/Button';
 import { Screen } from '@/components/screen/Screen';
+import { SegmentedControl, toOptions } from '@/components/SegmentedControl';
+
+import { HardwareList } from './list/HardwareList';
+import { TimberList } from './list/TimberList';
+import { STOCK_TYPE_LABELS, type StockType } from './materialLabels';
+
+const SEGMENT_OPTIONS = toOptions(STOCK_TYPE_LABELS);
+const ADD_ACTIONS = {
+  timber: { label: 'Add timber', href: '/timber-editor' },
+  hardware: { label: 'Add hardware', href: '/hardware-editor' },
+};
 
 export function MaterialsScreen(): ReactNode {
-  return <Screen kind="tab" title="Materials" />;
+  const [stockType, setStockType] = useState<StockType>('timber');
+  const { label, href } = ADD_ACTIONS[stockType];
+  return (
+    <Screen
+      kind="tab"
+      title="Materials"
+      toolbar={
+        <SegmentedControl
+          label="Type of material"
+          options={SEGMENT_OPTIONS}
+          value={stockType}
+          onChange={setStockType}
+        />
+      }
+      footer={<Button label={label} icon={Plus} onPress={() => router.navigate(href)} />}
+    >
+      {stockType === 'timber' ? <TimberList /> : <HardwareList />}
+    </Screen>
+  );
 }

@@ -7,6 +7,7 @@ import { NotFoundScreen } from '@/components/screen/NotFoundScreen';
 import { Screen } from '@/components/screen/Screen';
 import { SectionTabs } from '@/components/SectionTabs';
 import { spacing } from '@/core/theme';
+import { listMaterialUses } from '@/db/materialUses';
 import { addGalleryPhoto } from '@/db/workPhotos';
 import { getWorkDetail } from '@/db/works';
 import { usePhotoIntake } from '@/features/photos/usePhotoIntake';
@@ -23,6 +24,7 @@ import { WorkStatusBar } from './WorkStatusBar';
 export function WorkDetailScreen(): ReactNode {
   const { workId } = useLocalSearchParams<{ workId: string }>();
   const work = useDatabaseQuery(getWorkDetail, workId);
+  const materialUses = useDatabaseQuery(listMaterialUses, workId);
   const writePhotos = usePhotoWrite();
   const [sectionName, setSectionName] = useState<WorkSectionName>('steps');
   const galleryIntake = usePhotoIntake({
@@ -34,7 +36,7 @@ export function WorkDetailScreen(): ReactNode {
   useDraft(() => setSectionName('photos'));
   if (!work) return <NotFoundScreen noun="work" />;
 
-  const sections = getWorkSections(work, galleryIntake);
+  const sections = getWorkSections(work, materialUses, galleryIntake);
   const section = sections.find(({ value }) => value === sectionName);
   return (
     <Screen kind="detail" actions={<WorkActions work={work} />} footer={section?.action}>

@@ -4,7 +4,9 @@ import type { ReactNode } from 'react';
 
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
+import type { MaterialUseWithItem } from '@/db/materialUses';
 import type { WorkDetail } from '@/db/works';
+import { MaterialUseList } from '@/features/materialUses/MaterialUseList';
 import { PhotoSourceButtons } from '@/features/photos/PhotoSourceButtons';
 import { PhotoThumbnails } from '@/features/photos/PhotoThumbnails';
 import type { PhotoIntake } from '@/features/photos/usePhotoIntake';
@@ -12,7 +14,7 @@ import type { PhotoIntake } from '@/features/photos/usePhotoIntake';
 import { WorkNoteList } from '../notes/WorkNoteList';
 import { CAMERA_DRAWING, SAW_DRAWING } from '../workDrawings';
 
-export type WorkSectionName = 'steps' | 'photos' | 'notes';
+export type WorkSectionName = 'steps' | 'photos' | 'materials' | 'notes';
 
 interface WorkSection {
   value: WorkSectionName;
@@ -23,7 +25,11 @@ interface WorkSection {
   action: ReactNode;
 }
 
-export function getWorkSections(work: WorkDetail, galleryIntake: PhotoIntake): WorkSection[] {
+export function getWorkSections(
+  work: WorkDetail,
+  materialUses: MaterialUseWithItem[],
+  galleryIntake: PhotoIntake,
+): WorkSection[] {
   function renderAddButton(label: string, pathname: string): ReactNode {
     return (
       <Button
@@ -65,6 +71,13 @@ export function getWorkSections(work: WorkDetail, galleryIntake: PhotoIntake): W
           <PhotoThumbnails photos={work.gallery} columnCount={3} coverPhotoId={work.coverPhotoId} />
         ),
       action: <PhotoSourceButtons intake={galleryIntake} isMainAction />,
+    },
+    {
+      value: 'materials',
+      label: 'Materials',
+      count: materialUses.length,
+      content: <MaterialUseList uses={materialUses} />,
+      action: renderAddButton('Add material', '/material-use-editor'),
     },
     {
       value: 'notes',

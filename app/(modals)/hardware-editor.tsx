@@ -1,0 +1,1 @@
+export { HardwareEditorScreen as default } from '@/features/materials/editor/HardwareEditorScreen';

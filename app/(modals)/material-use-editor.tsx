@@ -1,0 +1,1 @@
+export { MaterialUseEditorScreen as default } from '@/features/materialUses/MaterialUseEditorScreen';

@@ -1,0 +1,1 @@
+export { TimberEditorScreen as default } from '@/features/materials/editor/TimberEditorScreen';

@@ -1,0 +1,1 @@
+export { HardwareDetailScreen as default } from '@/features/materials/detail/HardwareDetailScreen';

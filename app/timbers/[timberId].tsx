@@ -1,0 +1,1 @@
+export { TimberDetailScreen as default } from '@/features/materials/detail/TimberDetailScreen';

@@ -1,0 +1,70 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { joinDetails } from '@/core/formatter';
+import { sizes, spacing } from '@/core/theme';
+import { formatAmount } from '@/core/units';
+import type { MaterialUseWithItem } from '@/db/materialUses';
+import { describeItem, getItemName, isTimber } from '@/features/materials/stockItem';
+import { MaterialThumbnail } from '@/features/materials/thumbnail/MaterialThumbnail';
+import { useFormatter } from '@/stores/formatter';
+import { createThemedStyles } from '@/stores/theme';
+
+import { getUseCost } from './materialCost';
+
+export function MaterialUseRow({ use }: { use: MaterialUseWithItem }): ReactNode {
+  const styles = useStyles();
+  const formatter = useFormatter();
+  const { id, workId, item } = use;
+  const name = item ? getItemName(item) : use.freeText;
+  const description = item && isTimber(item) ? describeItem(item, formatter) : '';
+  const amountText = formatAmount(use.amount, use.unit, formatter);
+  const cost = getUseCost(use);
+  const costText = cost && formatter.formatMoney(cost);
+  return (
+    <Touchable
+      label={joinDetails([name, description, amountText, costText])}
+      onPress={() =>
+        router.navigate({ pathname: '/material-use-editor', params: { workId, materialUseId: id } })
+      }
+      style={styles.row}
+    >
+      <MaterialThumbnail item={item} size={sizes.touchTarget} />
+      <View style={styles.texts}>
+        <Text variant="bodyStrong" numberOfLines={2}>
+          {name}
+        </Text>
+        {description !== '' && (
+          <Text variant="small" color="textSecondary" numberOfLines={2}>
+            {description}
+          </Text>
+        )}
+        <View style={styles.figures}>
+          <Text variant="small" style={styles.amount}>
+            {amountText}
+          </Text>
+          <Text variant="smallStrong" isTabular>
+            {costText}
+          </Text>
+        </View>
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.md,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+  },
+  texts: { flex: 1 },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  amount: { flexGrow: 1, flexShrink: 1 },
+}));

@@ -1,0 +1,121 @@
+import { useCallback, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { FieldFrame } from '@/components/form/FieldFrame';
+import { SelectBox } from '@/components/form/SelectBox';
+import { ListRow, type ListRowProps } from '@/components/ListRow';
+import { PickerSheet } from '@/components/overlay/PickerSheet';
+import { useModal } from '@/components/overlay/useModal';
+import { SegmentedControl, toOptions } from '@/components/SegmentedControl';
+import { joinDetails } from '@/core/formatter';
+import { sizes, spacing } from '@/core/theme';
+import { formatAmount } from '@/core/units';
+import type { StockItem, WithUsedAmount } from '@/db/stockUsage';
+import { STOCK_TYPE_LABELS, type StockType } from '@/features/materials/materialLabels';
+import { describeItem, formatUsage, getItemName, isTimber } from '@/features/materials/stockItem';
+import { MaterialThumbnail } from '@/features/materials/thumbnail/MaterialThumbnail';
+import { useFormatter } from '@/stores/formatter';
+
+const LABEL = 'From your stock';
+const TYPE_OPTIONS = toOptions({ all: 'All', ...STOCK_TYPE_LABELS });
+
+type PickerItem = WithUsedAmount<StockItem>;
+
+interface StockItemPickerProps {
+  timbers: PickerItem[];
+  hardware: PickerItem[];
+  selectedItem: PickerItem | null;
+  /** Receives null when the choice is cleared. */
+  onSelectItem: (item: StockItem | null) => void;
+  /** Receives the search text, if the user chooses it in place of an item. */
+  onSelectText: (text: string) => void;
+}
+
+export function StockItemPicker({
+  timbers,
+  hardware,
+  selectedItem,
+  onSelectItem,
+  onSelectText,
+}: StockItemPickerProps): ReactNode {
+  const formatter = useFormatter();
+  const modal = useModal();
+  const [stockType, setStockType] = useState<StockType | 'all'>('all');
+  const itemsByType = useMemo(
+    () => ({ all: [...timbers, ...hardware], timber: timbers, hardware }),
+    [timbers, hardware],
+  );
+  const getSearchText = useCallback(
+    (item: PickerItem) =>
+      joinDetails([
+        getItemName(item),
+        describeItem(item, formatter),
+        isTimber(item) && item.source,
+      ]),
+    [formatter],
+  );
+
+  function formatDetail(item: PickerItem): string {
+    const amounts = joinDetails([
+      formatAmount(item.quantity, item.unit, formatter),
+      formatUsage(item, formatter),
+    ]);
+    return `${describeItem(item, formatter)}\n${amounts}`.trim();
+  }
+
+  function getRow(item: PickerItem): Omit<ListRowProps, 'onPress'> {
+    return {
+      label: getItemName(item),
+      detail: formatDetail(item),
+      leading: <MaterialThumbnail item={item} size={sizes.mainAction} />,
+      isSelected: item === selectedItem,
+    };
+  }
+
+  function renderHeader(query: string): ReactElement {
+    return (
+      <>
+        <View style={styles.types}>
+          <SegmentedControl
+            label="Type of material"
+            options={TYPE_OPTIONS}
+            value={stockType}
+            onChange={setStockType}
+          />
+        </View>
+        {query !== '' && (
+          <ListRow
+            label={`Use “${query}”`}
+            detail="Not from your stock"
+            leading={<MaterialThumbnail item={null} size={sizes.mainAction} />}
+            onPress={() => modal.close(() => onSelectText(query))}
+          />
+        )}
+      </>
+    );
+  }
+
+  return (
+    <FieldFrame label={LABEL} hint={selectedItem ? formatDetail(selectedItem) : undefined}>
+      <SelectBox
+        label={LABEL}
+        valueText={selectedItem && getItemName(selectedItem)}
+        placeholder="Choose timber or hardware"
+        onPress={modal.open}
+        onClear={() => onSelectItem(null)}
+      />
+      <PickerSheet
+        modal={modal}
+        title="Choose a material"
+        searchLabel="Search your stock"
+        items={itemsByType[stockType]}
+        getSearchText={getSearchText}
+        getRow={getRow}
+        onSelect={onSelectItem}
+        renderHeader={renderHeader}
+      />
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({ types: { paddingBottom: spacing.sm } });

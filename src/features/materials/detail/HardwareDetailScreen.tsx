@@ -1,0 +1,30 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { NotFoundScreen } from '@/components/screen/NotFoundScreen';
+import { formatAmount } from '@/core/units';
+import { getHardware, listHardwareUses } from '@/db/hardware';
+import { useDatabaseQuery } from '@/stores/database';
+import { useFormatter } from '@/stores/formatter';
+
+import { StockItemDetail } from './StockItemDetail';
+
+export function HardwareDetailScreen(): ReactNode {
+  const { hardwareId } = useLocalSearchParams<{ hardwareId: string }>();
+  const formatter = useFormatter();
+  const item = useDatabaseQuery(getHardware, hardwareId);
+  const uses = useDatabaseQuery(listHardwareUses, hardwareId);
+  if (!item) return <NotFoundScreen noun="hardware" />;
+
+  const threshold =
+    item.lowStock === null ? null : formatAmount(item.lowStock, item.unit, formatter);
+  return (
+    <StockItemDetail
+      item={item}
+      uses={uses}
+      editLabel="Edit hardware"
+      editorHref={{ pathname: '/hardware-editor', params: { hardwareId } }}
+      facts={[{ label: 'Low stock at', value: threshold }]}
+    />
+  );
+}

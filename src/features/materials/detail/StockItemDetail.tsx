@@ -1,0 +1,95 @@
+import { router, type Href } from 'expo-router';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Pencil from 'lucide-react-native/icons/pencil';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import type { Fact } from '@/components/FactGrid';
+import { Icon } from '@/components/Icon';
+import { List } from '@/components/List';
+import { ListRow } from '@/components/ListRow';
+import { Screen } from '@/components/screen/Screen';
+import { Text } from '@/components/Text';
+import { sizes, spacing } from '@/core/theme';
+import { areUnitsEqual, formatAmount } from '@/core/units';
+import type { StockItem, StockItemUse } from '@/db/stockUsage';
+import { PhotoImage } from '@/features/photos/PhotoImage';
+import { useFormatter } from '@/stores/formatter';
+
+import { formatUsage } from '../stockItem';
+import { StockSummary } from './StockSummary';
+
+interface StockItemDetailProps {
+  item: StockItem;
+  facts: Fact[];
+  uses: StockItemUse[];
+  editLabel: string;
+  editorHref: Href;
+}
+
+/** The detail screen of a timber or a hardware item, with the works that used it. */
+export function StockItemDetail({
+  item,
+  facts,
+  uses,
+  editLabel,
+  editorHref,
+}: StockItemDetailProps): ReactNode {
+  const formatter = useFormatter();
+  const usedAmount = uses
+    .filter((use) => areUnitsEqual(use.unit, item.unit))
+    .reduce((sum, use) => sum + use.amount, 0);
+  return (
+    <Screen
+      kind="detail"
+      footer={
+        <Button label={editLabel} icon={Pencil} onPress={() => router.navigate(editorHref)} />
+      }
+    >
+      <List
+        data={uses}
+        ItemSeparatorComponent={null}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            <StockSummary item={item} facts={facts} />
+            <View style={styles.usesHeading}>
+              <Text role="heading" variant="heading">
+                Used in
+              </Text>
+              <Text variant="small" color="textSecondary">
+                {formatUsage({ ...item, usedAmount }, formatter)}
+              </Text>
+            </View>
+          </View>
+        }
+        ListEmptyComponent={
+          <Text variant="small" color="textSecondary">
+            No work has used this yet. Open a work and add it under Materials.
+          </Text>
+        }
+        renderItem={({ item: { workId, workTitle, coverFileUri, amount, unit } }) => (
+          <ListRow
+            label={workTitle}
+            detail={formatAmount(amount, unit, formatter)}
+            leading={<PhotoImage fileUri={coverFileUri} style={styles.cover} />}
+            trailing={<Icon icon={ChevronRight} color="textSecondary" />}
+            onPress={() => router.navigate({ pathname: '/works/[workId]', params: { workId } })}
+          />
+        )}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.lg, paddingBottom: spacing.xs },
+  usesHeading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+  cover: { width: sizes.mainAction, height: sizes.mainAction },
+});

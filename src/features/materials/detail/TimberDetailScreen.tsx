@@ -1,0 +1,42 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { NotFoundScreen } from '@/components/screen/NotFoundScreen';
+import { getTimber, listTimberUses } from '@/db/timbers';
+import { useDatabaseQuery } from '@/stores/database';
+import { useFormatter } from '@/stores/formatter';
+
+import { formatBoardVolume } from '../boardVolume';
+import { StockItemDetail } from './StockItemDetail';
+
+export function TimberDetailScreen(): ReactNode {
+  const { timberId } = useLocalSearchParams<{ timberId: string }>();
+  const formatter = useFormatter();
+  const timber = useDatabaseQuery(getTimber, timberId);
+  const uses = useDatabaseQuery(listTimberUses, timberId);
+  if (!timber) return <NotFoundScreen noun="timber" />;
+
+  const { moisturePct, purchaseDate, storage, source } = timber;
+  return (
+    <StockItemDetail
+      item={timber}
+      uses={uses}
+      editLabel="Edit timber"
+      editorHref={{ pathname: '/timber-editor', params: { timberId } }}
+      facts={[
+        {
+          label: 'Moisture',
+          value: moisturePct === null ? null : `${formatter.formatNumber(moisturePct)}%`,
+        },
+        { label: 'Purchased', value: purchaseDate && formatter.formatDate(purchaseDate) },
+        {
+          label: 'Volume of one board',
+          value: formatBoardVolume(timber, formatter),
+          isFullWidth: true,
+        },
+        { label: 'Storage location', value: storage, isFullWidth: true },
+        { label: 'Source', value: source, isFullWidth: true },
+      ]}
+    />
+  );
+}

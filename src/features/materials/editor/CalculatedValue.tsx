@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Text } from '@/components/Text';
+import { radii, spacing } from '@/core/theme';
+import { createThemedStyles } from '@/stores/theme';
+
+/** A read-only line of a form. It is hidden while `value` is empty. */
+export function CalculatedValue({
+  label,
+  value,
+}: {
+  label: string;
+  value: string | null | undefined;
+}): ReactNode {
+  const styles = useStyles();
+  if (!value) return null;
+  return (
+    <View accessible style={styles.line}>
+      <Text variant="small" color="textSecondary">
+        {label}
+      </Text>
+      <Text variant="smallStrong" style={styles.value}>
+        {value}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+    padding: spacing.md,
+    borderRadius: radii.control,
+    backgroundColor: colors.surfaceMuted,
+  },
+  value: { flexShrink: 1 },
+}));

@@ -1,0 +1,83 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { DateField } from '@/components/form/DateField';
+import { EditorScreen } from '@/components/form/EditorScreen';
+import { DimensionFields, NumberField } from '@/components/form/numericFields';
+import { SegmentedField } from '@/components/form/SegmentedField';
+import { TextField } from '@/components/form/TextField';
+import { useEditorForm } from '@/components/form/useEditorForm';
+import { useEditorTarget } from '@/components/form/useEditorTarget';
+import { toOptions } from '@/components/SegmentedControl';
+import { EMPTY_TIMBER_FIELDS, timberFieldsSchema } from '@/core/records/timber';
+import type { Database } from '@/db/database';
+import { deleteTimber, getTimber, listTimberTexts, saveTimber } from '@/db/timbers';
+import { useDatabaseQuery } from '@/stores/database';
+
+import { getDistinctTexts } from '../distinctTexts';
+import { clearTimberFilters } from '../list/stockFilters';
+import { TIMBER_KIND_LABELS, TIMBER_UNIT_LABELS } from '../materialLabels';
+import { QuantityFields } from './QuantityFields';
+import { BoardVolume } from './stockCalculations';
+import { useStockEditorActions } from './useStockEditorActions';
+
+const KIND_OPTIONS = toOptions(TIMBER_KIND_LABELS);
+const UNIT_OPTIONS = toOptions(TIMBER_UNIT_LABELS);
+
+function getSuggestions(database: Database): Record<'species' | 'source' | 'storage', string[]> {
+  const rows = listTimberTexts(database);
+  return {
+    species: getDistinctTexts(rows.map((row) => row.species)),
+    source: getDistinctTexts(rows.map((row) => row.source)),
+    storage: getDistinctTexts(rows.map((row) => row.storage)),
+  };
+}
+
+export function TimberEditorScreen(): ReactNode {
+  const { timberId } = useLocalSearchParams<{ timberId?: string }>();
+  const target = useEditorTarget(getTimber, timberId);
+  const form = useEditorForm(timberFieldsSchema, target.record ?? EMPTY_TIMBER_FIELDS);
+  const suggestions = useDatabaseQuery(getSuggestions);
+  const actions = useStockEditorActions({
+    target,
+    saveItem: saveTimber,
+    deleteItem: deleteTimber,
+    clearFilters: clearTimberFilters,
+    addedText: 'Added to your timber.',
+  });
+  const { control } = form;
+
+  return (
+    <EditorScreen noun="timber" target={target} form={form} {...actions}>
+      <TextField
+        control={control}
+        name="species"
+        label="Species"
+        isRequired
+        suggestions={suggestions.species}
+      />
+      <SegmentedField control={control} name="kind" label="Kind" options={KIND_OPTIONS} />
+      <DimensionFields
+        control={control}
+        fields={[
+          { name: 'thicknessMm', label: 'Thickness' },
+          { name: 'widthMm', label: 'Width' },
+          { name: 'lengthMm', label: 'Length' },
+        ]}
+      />
+      <BoardVolume />
+      <SegmentedField control={control} name="unit" label="Unit" options={UNIT_OPTIONS} />
+      <QuantityFields />
+      <TextField
+        control={control}
+        name="storage"
+        label="Storage location"
+        suggestions={suggestions.storage}
+      />
+      <TextField control={control} name="source" label="Source" suggestions={suggestions.source} />
+      <DateField control={control} name="purchaseDate" label="Purchase date" />
+      <NumberField control={control} name="moisturePct" label="Moisture" suffix="%" />
+      <TextField control={control} name="notes" label="Notes" multiline />
+    </EditorScreen>
+  );
+}

@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import { useController, type FieldValues } from 'react-hook-form';
+
+import { Chip, ChipRow } from '@/components/Chip';
+import { ParsedField, type NumericFieldProps } from '@/components/form/ParsedField';
+import { formatUnit, parseUnitInput } from '@/core/units';
+import { listHardwareUnits } from '@/db/hardware';
+import { useDatabaseQuery } from '@/stores/database';
+
+import { getDistinctTexts } from '../distinctTexts';
+
+const COMMON_UNITS = ['piece', 'box', 'sheet', 'ml', 'g', 'm'];
+const MAX_SUGGESTION_COUNT = 10;
+
+interface UnitFieldProps<Values extends FieldValues> extends NumericFieldProps<Values> {
+  /** Suggested before the units of the hardware list and the common ones. */
+  preferredUnits?: string[];
+}
+
+/** The form value is a unit in its stored form, or null while the text is empty. */
+export function UnitField<Values extends FieldValues>({
+  preferredUnits = [],
+  ...props
+}: UnitFieldProps<Values>): ReactNode {
+  const { value, onChange } = useController({ control: props.control, name: props.name }).field;
+  const earlierUnits = useDatabaseQuery(listHardwareUnits);
+  const units = getDistinctTexts(
+    [...preferredUnits, ...earlierUnits, ...COMMON_UNITS].map(parseUnitInput),
+  );
+  return (
+    <ParsedField
+      keyboardType="default"
+      selectTextOnFocus
+      parseText={parseUnitInput}
+      formatValue={formatUnit}
+      {...props}
+    >
+      <ChipRow>
+        {units.slice(0, MAX_SUGGESTION_COUNT).map((unit) => (
+          <Chip
+            key={unit}
+            label={formatUnit(unit)}
+            isSelected={unit === value}
+            onPress={() => onChange(unit)}
+          />
+        ))}
+      </ChipRow>
+    </ParsedField>
+  );
+}

@@ -1,0 +1,82 @@
+import { useMemo, type ReactNode } from 'react';
+
+import { Chip } from '@/components/Chip';
+import { EmptyState } from '@/components/EmptyState';
+import { showOptionMenu } from '@/components/overlay/showOptionMenu';
+import { toOptions } from '@/components/SegmentedControl';
+import { listHardware } from '@/db/hardware';
+import type { Hardware } from '@/db/schema';
+
+import { HARDWARE_DRAWING } from '../materialDrawings';
+import { HARDWARE_CATEGORY_LABELS } from '../materialLabels';
+import { isLowStock } from '../stockItem';
+import { useStockItems } from '../useStockItems';
+import { clearHardwareFilters, filterHardware, useHardwareFilters } from './stockFilters';
+import { StockList } from './StockList';
+
+const CATEGORY_OPTIONS = [
+  { value: undefined, label: 'All categories' },
+  ...toOptions(HARDWARE_CATEGORY_LABELS),
+];
+const setFilters = useHardwareFilters.setState;
+
+function getSearchText({ name, category }: Hardware): string {
+  return `${name} ${HARDWARE_CATEGORY_LABELS[category]}`;
+}
+
+export function HardwareList(): ReactNode {
+  const items = useStockItems(listHardware);
+  const filters = useHardwareFilters();
+  const { category, isLowStockOnly } = filters;
+  const filteredItems = useMemo(
+    () => filterHardware(items, { category, isLowStockOnly }),
+    [items, category, isLowStockOnly],
+  );
+  const lowStockCount = items.filter(isLowStock).length;
+
+  function openCategoryMenu(): void {
+    showOptionMenu('Category', CATEGORY_OPTIONS, category, (value) =>
+      setFilters({ category: value }),
+    );
+  }
+
+  if (items.length === 0) {
+    return (
+      <EmptyState
+        drawing={HARDWARE_DRAWING}
+        title="No hardware yet"
+        message="Add screws, glue, finishes and abrasives, and see what is running low."
+      />
+    );
+  }
+  return (
+    <StockList
+      items={filteredItems}
+      filters={filters}
+      searchLabel="Search hardware"
+      getSearchText={getSearchText}
+      onQueryChange={(query) => setFilters({ query })}
+      onClearFilters={clearHardwareFilters}
+      filterChips={
+        <>
+          <Chip
+            kind="menu"
+            label={category ? HARDWARE_CATEGORY_LABELS[category] : 'Category'}
+            isSelected={category !== undefined}
+            onPress={openCategoryMenu}
+          />
+          <Chip
+            label="All"
+            isSelected={!isLowStockOnly}
+            onPress={() => setFilters({ isLowStockOnly: false })}
+          />
+          <Chip
+            label={lowStockCount > 0 ? `Low stock ${lowStockCount}` : 'Low stock'}
+            isSelected={isLowStockOnly}
+            onPress={() => setFilters({ isLowStockOnly: true })}
+          />
+        </>
+      }
+    />
+  );
+}

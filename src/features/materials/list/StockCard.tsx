@@ -1,0 +1,92 @@
+import { router, type Href } from 'expo-router';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Badge } from '@/components/Badge';
+import { TouchableCard } from '@/components/Card';
+import { Icon } from '@/components/Icon';
+import { Text } from '@/components/Text';
+import { joinDetails } from '@/core/formatter';
+import { spacing } from '@/core/theme';
+import { formatAmount } from '@/core/units';
+import type { StockItem, WithUsedAmount } from '@/db/stockUsage';
+import { useFormatter } from '@/stores/formatter';
+
+import { getStockBadge } from '../stockBadge';
+import { formatItemSubtitle, formatUsage, getItemName, isTimber } from '../stockItem';
+import { MaterialThumbnail } from '../thumbnail/MaterialThumbnail';
+
+function getItemHref(item: StockItem): Href {
+  return isTimber(item)
+    ? { pathname: '/timbers/[timberId]', params: { timberId: item.id } }
+    : { pathname: '/hardware/[hardwareId]', params: { hardwareId: item.id } };
+}
+
+export function StockCard({ item }: { item: WithUsedAmount<StockItem> }): ReactNode {
+  const formatter = useFormatter();
+  const name = getItemName(item);
+  const badge = getStockBadge(item);
+  const subtitle = formatItemSubtitle(item, formatter);
+  const storage = isTimber(item) ? item.storage : '';
+  const quantity = formatAmount(item.quantity, item.unit, formatter);
+  const usage = formatUsage(item, formatter);
+  return (
+    <TouchableCard
+      label={joinDetails([name, badge?.label, subtitle, storage, quantity, usage])}
+      onPress={() => router.navigate(getItemHref(item))}
+      style={styles.card}
+    >
+      <MaterialThumbnail item={item} size={isTimber(item) ? 80 : 60} />
+      <View style={styles.content}>
+        <View style={styles.line}>
+          <Text variant="heading" numberOfLines={2} style={styles.text}>
+            {name}
+          </Text>
+          {isTimber(item) && badge && <Badge {...badge} />}
+        </View>
+        <View style={styles.line}>
+          {subtitle !== '' && (
+            <Text variant="small" color="textSecondary" style={styles.text}>
+              {subtitle}
+            </Text>
+          )}
+          {!isTimber(item) && badge && <Badge {...badge} />}
+        </View>
+        {storage !== '' && (
+          <View style={styles.storage}>
+            <Icon icon={MapPin} color="textSecondary" size={14} />
+            <Text variant="small" color="textSecondary" numberOfLines={1} style={styles.text}>
+              {storage}
+            </Text>
+          </View>
+        )}
+        <View style={[styles.line, styles.amounts]}>
+          <Text variant="smallStrong" style={styles.text}>
+            {quantity}
+          </Text>
+          {usage !== null && (
+            <Text variant="small" color="textSecondary" style={styles.text}>
+              {usage}
+            </Text>
+          )}
+        </View>
+      </View>
+    </TouchableCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', gap: spacing.sm, padding: spacing.sm },
+  content: { flex: 1, justifyContent: 'center', padding: spacing.xs },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+  storage: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  amounts: { marginTop: spacing.xs },
+  text: { flexShrink: 1 },
+});

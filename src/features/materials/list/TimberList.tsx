@@ -1,0 +1,83 @@
+import { useMemo, type ReactNode } from 'react';
+
+import { Chip } from '@/components/Chip';
+import { EmptyState } from '@/components/EmptyState';
+import { showOptionMenu } from '@/components/overlay/showOptionMenu';
+import { toOptions } from '@/components/SegmentedControl';
+import type { Timber } from '@/db/schema';
+import { listTimbers } from '@/db/timbers';
+
+import { getDistinctTexts } from '../distinctTexts';
+import { TIMBER_STACK_DRAWING } from '../materialDrawings';
+import { TIMBER_KIND_LABELS } from '../materialLabels';
+import { useStockItems } from '../useStockItems';
+import { clearTimberFilters, filterTimbers, useTimberFilters } from './stockFilters';
+import { StockList } from './StockList';
+
+const KIND_OPTIONS = [{ value: undefined, label: 'All' }, ...toOptions(TIMBER_KIND_LABELS)];
+const setFilters = useTimberFilters.setState;
+
+function getSearchText({ species, source, storage }: Timber): string {
+  return `${species} ${source} ${storage}`;
+}
+
+export function TimberList(): ReactNode {
+  const timbers = useStockItems(listTimbers);
+  const filters = useTimberFilters();
+  const { kind, species } = filters;
+  const filteredTimbers = useMemo(
+    () => filterTimbers(timbers, { kind, species }),
+    [timbers, kind, species],
+  );
+
+  function openSpeciesMenu(): void {
+    const names = getDistinctTexts(timbers.map((timber) => timber.species));
+    showOptionMenu(
+      'Species',
+      [
+        { value: undefined, label: 'All species' },
+        ...names.map((name) => ({ value: name, label: name })),
+      ],
+      species,
+      (value) => setFilters({ species: value }),
+    );
+  }
+
+  if (timbers.length === 0) {
+    return (
+      <EmptyState
+        drawing={TIMBER_STACK_DRAWING}
+        title="No timber yet"
+        message="Add your boards and offcuts, so you know what you have and where it is."
+      />
+    );
+  }
+  return (
+    <StockList
+      items={filteredTimbers}
+      filters={filters}
+      searchLabel="Search timber"
+      getSearchText={getSearchText}
+      onQueryChange={(query) => setFilters({ query })}
+      onClearFilters={clearTimberFilters}
+      filterChips={
+        <>
+          <Chip
+            kind="menu"
+            label={species ?? 'Species'}
+            isSelected={species !== undefined}
+            onPress={openSpeciesMenu}
+          />
+          {KIND_OPTIONS.map(({ value, label }) => (
+            <Chip
+              key={label}
+              label={label}
+              isSelected={value === kind}
+              onPress={() => setFilters({ kind: value })}
+            />
+          ))}
+        </>
+      }
+    />
+  );
+}

@@ -1,0 +1,63 @@
+import { create } from 'zustand';
+
+import type { HardwareCategory } from '@/core/records/hardware';
+import type { TimberKind } from '@/core/records/timber';
+import { foldCase } from '@/core/search';
+import type { Hardware, Timber } from '@/db/schema';
+
+import { isLowStock } from '../stockItem';
+
+// An undefined filter matches every item.
+
+interface TimberFilters {
+  kind: TimberKind | undefined;
+  species: string | undefined;
+}
+
+interface HardwareFilters {
+  category: HardwareCategory | undefined;
+  isLowStockOnly: boolean;
+}
+
+export const useTimberFilters = create<TimberFilters & { query: string }>(() => ({
+  query: '',
+  kind: undefined,
+  species: undefined,
+}));
+
+export const useHardwareFilters = create<HardwareFilters & { query: string }>(() => ({
+  query: '',
+  category: undefined,
+  isLowStockOnly: false,
+}));
+
+export function clearTimberFilters(): void {
+  useTimberFilters.setState(useTimberFilters.getInitialState());
+}
+
+export function clearHardwareFilters(): void {
+  useHardwareFilters.setState(useHardwareFilters.getInitialState());
+}
+
+export function filterTimbers<Item extends Timber>(
+  timbers: Item[],
+  { kind, species }: TimberFilters,
+): Item[] {
+  const speciesKey = species && foldCase(species);
+  return timbers.filter(
+    (timber) =>
+      (kind === undefined || timber.kind === kind) &&
+      (speciesKey === undefined || foldCase(timber.species) === speciesKey),
+  );
+}
+
+export function filterHardware<Item extends Hardware>(
+  items: Item[],
+  { category, isLowStockOnly }: HardwareFilters,
+): Item[] {
+  return items.filter(
+    (item) =>
+      (category === undefined || item.category === category) &&
+      (!isLowStockOnly || isLowStock(item)),
+  );
+}

@@ -1,0 +1,28 @@
+import type { HardwareCategory } from '@/core/records/hardware';
+import type { TimberKind, TimberUnit } from '@/core/records/timber';
+
+export type StockType = 'timber' | 'hardware';
+
+export const STOCK_TYPE_LABELS: Record<StockType, string> = {
+  timber: 'Timber',
+  hardware: 'Hardware',
+};
+
+export const TIMBER_KIND_LABELS: Record<TimberKind, string> = {
+  full: 'Full stock',
+  offcut: 'Offcut',
+};
+
+export const TIMBER_UNIT_LABELS: Record<TimberUnit, string> = {
+  piece: 'Pieces',
+  board_foot: 'Board feet',
+  m3: 'm³',
+};
+
+export const HARDWARE_CATEGORY_LABELS: Record<HardwareCategory, string> = {
+  screws: 'Screws',
+  glue: 'Glue',
+  finish: 'Finish',
+  abrasive: 'Abrasive',
+  other: 'Other',
+};

@@ -1,0 +1,20 @@
+import { useMemo } from 'react';
+
+import type { Database } from '@/db/database';
+import type { StockItem } from '@/db/stockUsage';
+import { useDatabaseQuery } from '@/stores/database';
+import { useFormatter } from '@/stores/formatter';
+
+import { getItemName } from './stockItem';
+
+/** Returns the result of `listItems` in the locale's alphabetical order. */
+export function useStockItems<Item extends StockItem>(
+  listItems: (database: Database) => Item[],
+): Item[] {
+  const { compareText } = useFormatter();
+  const items = useDatabaseQuery(listItems);
+  return useMemo(
+    () => [...items].sort((first, second) => compareText(getItemName(first), getItemName(second))),
+    [items, compareText],
+  );
+}

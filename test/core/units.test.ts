@@ -1,0 +1,51 @@
+import { createFormatter } from '@/core/formatter';
+import { TIMBER_UNITS } from '@/core/records/timber';
+import { areUnitsEqual, formatAmount, formatUnit, parseUnitInput } from '@/core/units';
+
+const formatter = createFormatter({
+  locale: 'en-GB',
+  decimalSeparator: '.',
+  currency: 'GBP',
+  unitSystem: 'metric',
+});
+
+test.each([
+  ['Board feet', 'board_foot'],
+  ['bd. ft.', 'board_foot'],
+  ['BF', 'board_foot'],
+  ['m³', 'm3'],
+  ['pcs', 'piece'],
+  ['Sheets', 'sheet'],
+  [' mL ', 'mL'],
+  ['constructor', 'constructor'],
+])('parseUnitInput(%j) is %j', (text, expected) => {
+  expect(parseUnitInput(text)).toBe(expected);
+});
+
+test.each(TIMBER_UNITS)('the timber unit %s survives format and parse', (unit) => {
+  expect(parseUnitInput(formatUnit(unit))).toBe(unit);
+});
+
+test.each([
+  [1, 'piece', '1 piece'],
+  [1.5, 'piece', '1.5 pieces'],
+  [12, 'board_foot', '12 bd ft'],
+  [0.009, 'm3', '0.009 m³'],
+  [2, 'box', '2 boxes'],
+  [250, 'ml', '250 ml'],
+  [4, '', '4'],
+])('formatAmount(%d, %j) is %j', (amount, unit, expected) => {
+  expect(formatAmount(amount, unit, formatter)).toBe(expected);
+});
+
+test.each([
+  ['piece', 'pcs', true],
+  ['piece', '', true],
+  ['ml', 'mL', true],
+  ['sheet', 'sheets', true],
+  ['m', 'm3', false],
+  ['ml', 'litre', false],
+  ['board_foot', '', false],
+])('areUnitsEqual(%j, %j) is %s', (first, second, expected) => {
+  expect(areUnitsEqual(first, second)).toBe(expected);
+});

@@ -1,0 +1,193 @@
+import { screen } from 'expo-router/testing-library';
+
+import { materialUses } from '@/db/schema';
+
+import { createFakeServices } from '../../fakes/createFakeServices';
+import { enterText, getControlNames, pressControl } from '../../support/actions';
+import { readRows, recordStatements } from '../../support/database';
+import { insertHardware, insertMaterialUse, insertTimber, insertWork } from '../../support/records';
+import { renderApp } from '../../support/renderApp';
+
+let services;
+let database;
+let workId;
+
+beforeEach(async () => {
+  services = await createFakeServices();
+  database = services.database;
+  workId = insertWork(database, { title: 'Serving tray' }).id;
+});
+
+async function openSection() {
+  await renderApp(services, `/works/${workId}`);
+  await pressControl(/^Materials/, 'tab');
+}
+
+async function openPicker() {
+  await pressControl('Add material');
+  await pressControl(/^From your stock:/);
+}
+
+describe('the Materials section', () => {
+  test('shows the cost and how many uses were left out', async () => {
+    const timberId = insertTimber(database, { unitPrice: '35.50' }).id;
+    insertMaterialUse(database, { workId, timberId, amount: 1.5 });
+    insertMaterialUse(database, { workId, timberId, amount: 0.5 });
+    insertMaterialUse(database, { workId, timberId, unit: 'board_foot' });
+    insertMaterialUse(database, { workId, freeText: 'Felt' });
+    await openSection();
+
+    expect(screen.getByText('£71.00')).toBeVisible();
+    expect(screen.getByText('Left out: 1 without price, 1 in another unit')).toBeVisible();
+  });
+
+  test('shows no total when every use is left out', async () => {
+    insertMaterialUse(database, { workId, freeText: 'Felt' });
+    await openSection();
+    expect(screen.getByText('Not known')).toBeVisible();
+  });
+});
+
+describe('the editor', () => {
+  test("a picked timber shows its unit's label and stores its unit's value", async () => {
+    const timberId = insertTimber(database, { unit: 'board_foot' }).id;
+    await openSection();
+    await openPicker();
+    await pressControl(/^Walnut/, 'radio');
+    expect(screen.getByLabelText('Unit')).toHaveDisplayValue('bd ft');
+    await enterText('Amount', '2,5');
+    await pressControl('Save');
+
+    expect(screen.getByRole('button', { name: 'Walnut · 2.5 bd ft' })).toBeVisible();
+    expect(readRows(database, materialUses)).toMatchObject([
+      { timberId, amount: 2.5, unit: 'board_foot' },
+    ]);
+  });
+
+  test('free text is stored with its amount and unit', async () => {
+    await openSection();
+    await pressControl('Add material');
+    await enterText('Material', 'Beeswax');
+    await enterText('Amount', '20');
+    await enterText('Unit', 'g');
+    await pressControl('Save');
+    expect(readRows(database, materialUses)).toMatchObject([
+      { freeText: 'Beeswax', amount: 20, unit: 'g' },
+    ]);
+  });
+
+  test('no material blocks Save with a field error', async () => {
+    insertTimber(database);
+    await openSection();
+    await pressControl('Add material');
+    await pressControl('Save');
+
+    expect(screen.getByRole('alert')).toHaveTextContent('Choose a material, or type its name.');
+    expect(readRows(database, materialUses)).toEqual([]);
+  });
+
+  test('picking hardware in place of a timber replaces the reference and the unit', async () => {
+    insertMaterialUse(database, { workId, timberId: insertTimber(database).id });
+    const hardwareId = insertHardware(database, { name: 'Tung oil', unit: 'ml' }).id;
+    await openSection();
+    await pressControl(/^Walnut/);
+    await pressControl(/^From your stock:/);
+    await pressControl(/^Tung oil/, 'radio');
+    await pressControl('Save');
+    expect(readRows(database, materialUses)).toMatchObject([
+      { timberId: null, hardwareId, unit: 'ml' },
+    ]);
+  });
+
+  test('picking a timber in place of free text clears the text', async () => {
+    insertMaterialUse(database, { workId, freeText: 'Felt' });
+    const timberId = insertTimber(database).id;
+    await openSection();
+    await pressControl(/^Felt/);
+    await pressControl(/^From your stock:/);
+    await pressControl(/^Walnut/, 'radio');
+    await pressControl('Save');
+    expect(readRows(database, materialUses)).toMatchObject([{ timberId, freeText: null }]);
+  });
+
+  test("a unit other than the item's shows that the cost leaves it out", async () => {
+    insertMaterialUse(database, { workId, timberId: insertTimber(database).id });
+    await openSection();
+    await pressControl(/^Walnut/);
+    await pressControl('bd ft', 'radio');
+    expect(screen.getByText(/left out of the cost/)).toBeVisible();
+  });
+
+  test('closing after a pick asks before discarding', async () => {
+    insertMaterialUse(database, { workId, timberId: insertTimber(database).id });
+    insertTimber(database, { species: 'Oak' });
+    await openSection();
+    await pressControl(/^Walnut/);
+    await pressControl(/^From your stock:/);
+    await pressControl(/^Oak/, 'radio');
+    await pressControl('Close');
+    expect(screen.getByText('Discard changes?')).toBeVisible();
+  });
+
+  test('Delete removes the use', async () => {
+    insertMaterialUse(database, { workId, freeText: 'Felt' });
+    await openSection();
+    await pressControl(/^Felt/);
+    await pressControl('Delete material');
+    await pressControl('Delete');
+    expect(screen.getByText('No materials yet')).toBeVisible();
+  });
+});
+
+describe('the picker', () => {
+  test.each(['loft', '1800'])('the search %j tells two walnut boards apart', async (query) => {
+    insertTimber(database, { thicknessMm: 25, widthMm: 150, lengthMm: 2400, storage: 'Rack 1' });
+    insertTimber(database, { thicknessMm: 50, widthMm: 200, lengthMm: 1800, storage: 'Loft' });
+    await openSection();
+    await openPicker();
+    await enterText('Search your stock', query);
+    expect(getControlNames(/^Walnut/, 'radio')).toEqual([
+      'Walnut · 50 × 200 × 1800\u00a0mm · Loft\n1 piece',
+    ]);
+  });
+
+  test('the Hardware segment hides timber', async () => {
+    insertTimber(database);
+    insertHardware(database);
+    await openSection();
+    await openPicker();
+    await pressControl('Hardware', 'radio');
+    expect(getControlNames(/ · /, 'radio')).toEqual([expect.stringMatching(/^Brass screw/)]);
+  });
+
+  test('the search text can be used as free text', async () => {
+    insertTimber(database);
+    await openSection();
+    await openPicker();
+    await enterText('Search your stock', 'Felt');
+    await pressControl(/^Use “Felt”/);
+    await pressControl('Save');
+    expect(readRows(database, materialUses)).toMatchObject([{ timberId: null, freeText: 'Felt' }]);
+  });
+
+  test('1,000 timbers run as many statements as one', async () => {
+    insertTimber(database);
+    await openSection();
+    const baseline = await recordStatements(database, openPicker);
+    screen.unmount();
+    for (let index = 1; index < 1000; index++) insertTimber(database);
+    await openSection();
+
+    expect(await recordStatements(database, openPicker)).toEqual(baseline);
+  });
+
+  test('1,000 timbers mount only the rows near the viewport', async () => {
+    for (let index = 0; index < 1000; index++) insertTimber(database);
+    await openSection();
+    await openPicker();
+
+    const rowCount = getControlNames(/^Walnut/, 'radio').length;
+    expect(rowCount).toBeGreaterThan(0);
+    expect(rowCount).toBeLessThan(30);
+  });
+});

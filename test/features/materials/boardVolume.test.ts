@@ -1,0 +1,28 @@
+import { createFormatter } from '@/core/formatter';
+import { formatBoardVolume } from '@/features/materials/boardVolume';
+
+function formatVolume([thicknessMm, widthMm, lengthMm], unitSystem) {
+  const formatter = createFormatter({
+    locale: 'en-GB',
+    decimalSeparator: '.',
+    currency: 'GBP',
+    unitSystem,
+  });
+  return formatBoardVolume({ thicknessMm, widthMm, lengthMm }, formatter);
+}
+
+test('1 × 9 × 96 in is 6 board feet', () => {
+  expect(formatVolume([25.4, 228.6, 2438.4], 'imperial')).toBe('6 bd ft · 0.0142 m³');
+});
+
+test('25 × 150 × 2400 mm is 3.81 board feet', () => {
+  expect(formatVolume([25, 150, 2400], 'metric')).toBe('0.009 m³ · 3.81 bd ft');
+});
+
+test('a figure that rounds to 0 is omitted', () => {
+  expect(formatVolume([19, 19, 125], 'metric')).toBe('0.02 bd ft');
+});
+
+test('a missing dimension gives no volume', () => {
+  expect(formatVolume([25, null, 2400], 'metric')).toBe('');
+});

@@ -1,0 +1,108 @@
+import { screen } from 'expo-router/testing-library';
+
+import { hardware } from '@/db/schema';
+import { isLowStock } from '@/features/materials/stockItem';
+
+import { createFakeServices } from '../../fakes/createFakeServices';
+import { enterText, getControlNames, pressControl } from '../../support/actions';
+import { readRows } from '../../support/database';
+import { insertHardware } from '../../support/records';
+import { renderApp } from '../../support/renderApp';
+
+const SCREWS = { name: 'Brass screw', quantity: 5, lowStock: 20 };
+const GLUE = { name: 'Hide glue', category: 'glue', quantity: 2, unit: 'jars' };
+const SCREWS_ROW = 'Brass screw · Low stock · Screws · 5 pieces';
+const GLUE_ROW = 'Hide glue · Glue · 2 jars';
+
+async function openList(items) {
+  const services = await createFakeServices();
+  items.forEach((fields) => insertHardware(services.database, fields));
+  await renderApp(services, '/materials');
+  await pressControl('Hardware', 'radio');
+  return services.database;
+}
+
+test.each([
+  [19, 20, true],
+  [20, 20, true],
+  [21, 20, false],
+  [0, 0, true],
+  [0, null, false],
+])('isLowStock with quantity %d and threshold %j is %s', (quantity, lowStock, expected) => {
+  expect(isLowStock({ quantity, lowStock })).toBe(expected);
+});
+
+test('only an item at or under its threshold has the warning badge', async () => {
+  await openList([GLUE, SCREWS]);
+  expect(screen.getByText('Low stock')).toBeVisible();
+  expect(getControlNames(/ · /)).toEqual([SCREWS_ROW, GLUE_ROW]);
+});
+
+test('the low-stock filter hides the other items', async () => {
+  await openList([GLUE, SCREWS]);
+  await pressControl('Low stock 1', 'radio');
+  expect(getControlNames(/ · /)).toEqual([SCREWS_ROW]);
+});
+
+test('the category filter hides the other categories', async () => {
+  await openList([GLUE, SCREWS]);
+  await pressControl('Category');
+  await pressControl('Glue', 'radio');
+  expect(getControlNames(/ · /)).toEqual([GLUE_ROW]);
+});
+
+test('the search matches the name', async () => {
+  await openList([GLUE, SCREWS]);
+  await enterText('Search hardware', 'BRASS');
+  expect(getControlNames(/ · /)).toEqual([SCREWS_ROW]);
+});
+
+test('500 screws at 0.012 show a total of 6.00', async () => {
+  await openList([]);
+  await pressControl('Add hardware');
+  await enterText('Quantity', '500');
+  await enterText('Unit price', '0.012');
+  expect(screen.getByText('£6.00')).toBeVisible();
+});
+
+test('Save stores every field, with a threshold of 0', async () => {
+  const database = await openList([]);
+  await pressControl('Add hardware');
+  await enterText('Name', '180 grit');
+  await pressControl(/^Category:/);
+  await pressControl('Abrasive', 'radio');
+  await enterText('Unit', 'Sheets');
+  await enterText('Quantity', '25');
+  await enterText('Unit price', '0,45');
+  await enterText('Low stock at', '0');
+  await enterText('Notes', 'Open coat');
+  await pressControl('Save');
+
+  expect(readRows(database, hardware)).toMatchObject([
+    {
+      name: '180 grit',
+      category: 'abrasive',
+      unit: 'sheet',
+      quantity: 25,
+      unitPrice: '0.45',
+      lowStock: 0,
+      notes: 'Open coat',
+    },
+  ]);
+});
+
+test('an earlier unit is suggested', async () => {
+  await openList([GLUE]);
+  await pressControl('Add hardware');
+  await pressControl('jars', 'radio');
+  expect(screen.getByLabelText('Unit')).toHaveDisplayValue('jars');
+});
+
+test('a cleared unit is stored as empty text', async () => {
+  const database = await openList([]);
+  await pressControl('Add hardware');
+  await enterText('Name', 'Hinge');
+  await enterText('Unit', '');
+  await pressControl('Save');
+  expect(readRows(database, hardware)).toMatchObject([{ unit: '' }]);
+});

@@ -1,0 +1,108 @@
+import { screen } from 'expo-router/testing-library';
+
+import { createFakeServices } from '../../fakes/createFakeServices';
+import { enterText, getControlNames, pressControl } from '../../support/actions';
+import { recordStatements } from '../../support/database';
+import { insertMaterialUse, insertTimber, insertWork } from '../../support/records';
+import { renderApp, restartApp } from '../../support/renderApp';
+
+let services;
+let database;
+
+beforeEach(async () => {
+  services = await createFakeServices();
+  database = services.database;
+});
+
+function getListedSpecies() {
+  return getControlNames(/ · (Full stock|Offcut) · /).map((name) => name.split(' · ')[0]);
+}
+
+async function openList(timbers) {
+  timbers.forEach((fields) => insertTimber(database, fields));
+  await renderApp(services, '/materials');
+}
+
+test('an empty register shows the empty state', async () => {
+  await openList([]);
+  expect(screen.getByText('No timber yet')).toBeVisible();
+});
+
+test('a row shows dimensions, location, quantity and the amount used', async () => {
+  const timber = insertTimber(database, {
+    thicknessMm: 25,
+    widthMm: 150,
+    lengthMm: 2400,
+    quantity: 2,
+    storage: 'Rack 1',
+  });
+  insertMaterialUse(database, {
+    workId: insertWork(database).id,
+    timberId: timber.id,
+    amount: 1.5,
+  });
+  await renderApp(services, '/materials');
+
+  for (const text of ['25 × 150 × 2400 mm', 'Rack 1', '2 pieces', '1.5 of 2 used'])
+    expect(screen.getByText(text)).toBeVisible();
+});
+
+test('rows are in alphabetical order, regardless of case and accents', async () => {
+  await openList([{ species: 'Walnut' }, { species: 'Érable' }, { species: 'ash' }]);
+  expect(getListedSpecies()).toEqual(['ash', 'Érable', 'Walnut']);
+});
+
+test.each([
+  ['LARCHE', ['Lärche']],
+  ['sawmill', ['Oak']],
+  ['loft', ['Lärche']],
+  ['%', []],
+])('the search %j lists %j', async (query, expected) => {
+  await openList([
+    { species: 'Lärche', storage: 'Loft' },
+    { species: 'Oak', source: 'Hill Sawmill' },
+  ]);
+  await enterText('Search timber', query);
+  expect(getListedSpecies()).toEqual(expected);
+});
+
+test('the species filter matches one species in any letter case', async () => {
+  await openList([{ species: 'Oak' }, { species: 'oak' }, { species: 'Bog oak' }]);
+  await pressControl('Species');
+  await pressControl(/^oak$/i, 'radio');
+  expect(getListedSpecies()).toEqual(['oak', 'Oak']);
+});
+
+test('Clear filters resets the kind and the search', async () => {
+  await openList([{ species: 'Oak' }]);
+  await pressControl('Offcut', 'radio');
+  await enterText('Search timber', 'teak');
+  await pressControl('Clear filters');
+  expect(getListedSpecies()).toEqual(['Oak']);
+});
+
+test('adding a timber clears a filter that would hide it', async () => {
+  await openList([{ species: 'Oak', kind: 'offcut' }]);
+  await pressControl('Offcut', 'radio');
+  await pressControl('Add timber');
+  await enterText('Species', 'Ash');
+  await pressControl('Save');
+  expect(getListedSpecies()).toEqual(['Ash', 'Oak']);
+});
+
+test('1,000 timbers run as many statements as one', async () => {
+  await openList([{}]);
+  const baseline = await recordStatements(database, () => restartApp(services, '/materials'));
+  for (let index = 1; index < 1000; index++) insertTimber(database);
+
+  const statements = await recordStatements(database, () => restartApp(services, '/materials'));
+
+  expect(statements).toEqual(baseline);
+});
+
+test('1,000 timbers mount only the rows near the viewport', async () => {
+  await openList(Array(1000).fill({}));
+  const rowCount = getListedSpecies().length;
+  expect(rowCount).toBeGreaterThan(0);
+  expect(rowCount).toBeLessThan(30);
+});
