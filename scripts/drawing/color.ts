@@ -17,12 +17,16 @@ export function mixColors(start: string, end: string, fraction: number): string 
   return `#${channels.join('')}`;
 }
 
+export function shadeColor(color: string, fraction: number): string {
+  return mixColors(color, '#2A1608', fraction);
+}
+
 /** Shades `color` for a light at the upper left. */
 export function createFaceColors(color: string): FaceColors {
   return {
     top: mixColors(color, '#FFFAF0', 0.28),
     left: color,
-    right: mixColors(color, '#2A1608', 0.22),
+    right: shadeColor(color, 0.22),
   };
 }
 

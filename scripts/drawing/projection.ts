@@ -17,7 +17,11 @@ function projectIsometric([x, y, z]: Vector): Point {
   return [((x - y) * Math.sqrt(3)) / 2, (x + y) / 2 - z];
 }
 
-function getBounds(points: Point[]): Rectangle {
+export function expandRectangle({ x, y, width, height }: Rectangle, margin: number): Rectangle {
+  return { x: x - margin, y: y - margin, width: width + 2 * margin, height: height + 2 * margin };
+}
+
+export function getBounds(points: Point[]): Rectangle {
   const xValues = points.map(([x]) => x);
   const yValues = points.map(([, y]) => y);
   const [x, y] = [Math.min(...xValues), Math.min(...yValues)];

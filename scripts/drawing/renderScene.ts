@@ -1,5 +1,5 @@
-import type { Polygon } from './clipping';
-import { type FaceColors, getFaceColor } from './color';
+import { clipToRegion, type Polygon } from './clipping';
+import { type FaceColors, getFaceColor, shadeColor } from './color';
 import { getGrainSegments, type Grain } from './grain';
 import { fitProjection, type Projection, type Rectangle } from './projection';
 import type { Solid } from './solid';
@@ -15,6 +15,8 @@ export interface ScenePart {
   solid: Solid;
   colors: FaceColors;
   grain?: Grain;
+  /** Holes that were subtracted from `solid`. Their walls are drawn in shadow. */
+  cavities?: Solid;
 }
 
 interface Stroke {
@@ -40,6 +42,7 @@ interface Scene {
 
 // A face is stroked in its own colour to cover the anti-aliasing seams between fragments.
 const SEAM_WIDTH = 0.6;
+const CAVITY_SHADE = 0.45;
 const GRAIN_STROKE = { width: 0.7, opacity: 0.22 };
 
 function formatPath(polygons: Polygon[], { projectVertex }: Projection): string {
@@ -80,10 +83,11 @@ export function renderScene({
     return [`<path ${attributes.filter(Boolean).join(' ')}/>`];
   }
 
-  const facePaths = visibleParts.flatMap(({ faces, colors }) => {
+  const facePaths = visibleParts.flatMap(({ faces, colors, cavities = [] }) => {
     const polygonsByColor = new Map<string, Polygon[]>();
     for (const { plane, polygon } of faces) {
-      const color = getFaceColor(colors, plane.normal);
+      const isInCavity = cavities.some((cell) => clipToRegion(polygon, cell).length > 0);
+      const color = shadeColor(getFaceColor(colors, plane.normal), isInCavity ? CAVITY_SHADE : 0);
       polygonsByColor.set(color, [...(polygonsByColor.get(color) ?? []), polygon]);
     }
     return [...polygonsByColor].flatMap(([color, polygons]) =>

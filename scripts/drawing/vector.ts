@@ -45,6 +45,12 @@ export function toVector(axis: Axis, [u, v]: Point, position: number): Vector {
   return vectors[axis];
 }
 
+/** Drops the `axis` coordinate; the inverse of `toVector`. */
+export function toPoint(axis: Axis, [x, y, z]: Vector): Point {
+  const points: Record<Axis, Point> = { x: [y, z], y: [x, z], z: [x, y] };
+  return points[axis];
+}
+
 /** Rotates about `axis` through the origin. Positive `degrees` turn x to y, y to z or z to x. */
 export function rotateVector(vector: Vector, axis: Axis, degrees: number): Vector {
   const radians = (degrees * Math.PI) / 180;

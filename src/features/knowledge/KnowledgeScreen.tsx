@@ -1,7 +1,49 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
+import { NoMatchesState } from '@/components/EmptyState';
+import { List } from '@/components/List';
 import { Screen } from '@/components/screen/Screen';
+import { SearchField } from '@/components/SearchField';
+import { SegmentedControl, toOptions } from '@/components/SegmentedControl';
+
+import { EntryCard } from './EntryCard';
+import { REFERENCE_ENTRIES, type RefEntry } from './referenceEntries';
+import { searchEntries } from './searchEntries';
+
+const TYPE_OPTIONS = toOptions<RefEntry['type']>({ joint: 'Joinery', process: 'Processes' });
 
 export function KnowledgeScreen(): ReactNode {
-  return <Screen kind="tab" title="Knowledge" />;
+  const [type, setType] = useState<RefEntry['type']>('joint');
+  const [query, setQuery] = useState('');
+  const isSearching = query.trim() !== '';
+  const entries = isSearching
+    ? searchEntries(query)
+    : REFERENCE_ENTRIES.filter((entry) => entry.type === type);
+
+  return (
+    <Screen
+      kind="tab"
+      title="Knowledge"
+      toolbar={
+        <>
+          <SearchField label="Search joints and processes" value={query} onChange={setQuery} />
+          {!isSearching && (
+            <SegmentedControl
+              label="Reference"
+              options={TYPE_OPTIONS}
+              value={type}
+              onChange={setType}
+            />
+          )}
+        </>
+      }
+    >
+      <List
+        data={entries}
+        renderItem={({ item }) => <EntryCard entry={item} isSearchResult={isSearching} />}
+        scrollResetKey={`${type}|${query}`}
+        emptyState={<NoMatchesState onClear={() => setQuery('')} />}
+      />
+    </Screen>
+  );
 }

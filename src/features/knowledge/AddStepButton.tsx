@@ -1,0 +1,106 @@
+import { router } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '@/components/Button';
+import type { ListRowProps } from '@/components/ListRow';
+import { PickerSheet } from '@/components/overlay/PickerSheet';
+import { Sheet } from '@/components/overlay/Sheet';
+import { useModal } from '@/components/overlay/useModal';
+import { joinDetails } from '@/core/formatter';
+import type { WorkFields } from '@/core/records/work';
+import { sizes, spacing } from '@/core/theme';
+import { saveStep } from '@/db/steps';
+import { saveWork } from '@/db/works';
+import type { WorkSummary } from '@/db/workSummaries';
+import { PhotoImage } from '@/features/photos/PhotoImage';
+import { getWorkSearchText } from '@/features/works/list/filterWorks';
+import { clearWorkFilters } from '@/features/works/list/workListState';
+import { STATUS_LABELS } from '@/features/works/workLabels';
+import { getWorkHref } from '@/features/works/workRoutes';
+import { createId } from '@/services/ids';
+import { useDatabaseQuery, useDatabaseWrite } from '@/stores/database';
+import { showSnackbar } from '@/stores/snackbar';
+
+import { listWorksUnfinishedFirst, toStepFields } from './entryStep';
+import { NewWorkForm } from './NewWorkForm';
+import type { RefEntry } from './referenceEntries';
+
+function getWorkRow(work: WorkSummary): Omit<ListRowProps, 'onPress'> {
+  return {
+    label: work.title,
+    detail: joinDetails([STATUS_LABELS[work.status], work.categoryName]),
+    leading: <PhotoImage fileUri={work.coverFileUri} style={styles.cover} />,
+  };
+}
+
+/** "Use in a step": appends `entry` as one step to a work that the user picks or adds. */
+export function AddStepButton({ entry }: { entry: RefEntry }): ReactNode {
+  const works = useDatabaseQuery(listWorksUnfinishedFirst);
+  const write = useDatabaseWrite();
+  const pickerModal = useModal();
+  const formModal = useModal();
+  // Outlives the form, so that the title is still there after a failed save.
+  const [newWorkTitle, setNewWorkTitle] = useState('');
+  const hasWorks = works.length > 0;
+
+  function addStep(workId: string, newWorkFields?: WorkFields): void {
+    write((database, { now }) => {
+      if (newWorkFields) saveWork(database, workId, newWorkFields, now);
+      saveStep(database, createId(), { ...toStepFields(entry), workId }, now);
+    });
+    showSnackbar({
+      text: 'Step added.',
+      action: { label: 'Open work', onPress: () => router.navigate(getWorkHref(workId)) },
+    });
+  }
+
+  function addWorkWithStep(fields: WorkFields): void {
+    setNewWorkTitle(fields.title);
+    addStep(createId(), fields);
+    setNewWorkTitle('');
+    clearWorkFilters();
+  }
+
+  function switchToForm(query: string): void {
+    if (query !== '') setNewWorkTitle(query);
+    pickerModal.close(formModal.open);
+  }
+
+  return (
+    <>
+      <Button label="Use in a step" onPress={hasWorks ? pickerModal.open : formModal.open} />
+      <PickerSheet
+        modal={pickerModal}
+        title="Add to which work?"
+        searchLabel="Search works"
+        items={works}
+        getSearchText={getWorkSearchText}
+        getRow={getWorkRow}
+        onSelect={(work) => addStep(work.id)}
+        renderHeader={(query) => (
+          <Button
+            variant="secondary"
+            icon={Plus}
+            label="New work"
+            onPress={() => switchToForm(query)}
+            style={styles.newWorkButton}
+          />
+        )}
+      />
+      <Sheet modal={formModal} title={hasWorks ? 'New work' : 'Add your first work'}>
+        <NewWorkForm
+          stepTitle={entry.name}
+          initialTitle={newWorkTitle}
+          onSubmit={(fields) => formModal.close(() => addWorkWithStep(fields))}
+        />
+      </Sheet>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  cover: { width: sizes.touchTarget, height: sizes.touchTarget },
+  newWorkButton: { marginBottom: spacing.sm },
+});

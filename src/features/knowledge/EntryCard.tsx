@@ -1,0 +1,60 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { TouchableCard } from '@/components/Card';
+import { Text } from '@/components/Text';
+import { joinDetails } from '@/core/formatter';
+import { radii, spacing } from '@/core/theme';
+import { createThemedStyles } from '@/stores/theme';
+
+import { DiagramImage } from './DiagramImage';
+import type { RefEntry } from './referenceEntries';
+
+const TYPE_LABELS: Record<RefEntry['type'], string> = { joint: 'Joint', process: 'Process' };
+
+interface EntryCardProps {
+  entry: RefEntry;
+  /** Adds the type and the aliases, which may be what the query matched. */
+  isSearchResult: boolean;
+}
+
+export function EntryCard({ entry, isSearchResult }: EntryCardProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <TouchableCard
+      label={joinDetails([entry.name, TYPE_LABELS[entry.type], entry.uses])}
+      onPress={() =>
+        router.navigate({ pathname: '/reference/[entryId]', params: { entryId: entry.id } })
+      }
+      style={styles.card}
+    >
+      <View aria-hidden style={styles.thumbnail}>
+        <DiagramImage entry={entry} style={styles.image} />
+      </View>
+      <View style={styles.texts}>
+        <Text variant="heading">{entry.name}</Text>
+        {isSearchResult && (
+          <Text variant="captionStrong" color="primary">
+            {joinDetails([TYPE_LABELS[entry.type], entry.aliases.join(', ')])}
+          </Text>
+        )}
+        <Text variant="small" color="textSecondary" numberOfLines={isSearchResult ? 2 : 3}>
+          {entry.uses}
+        </Text>
+      </View>
+    </TouchableCard>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  card: { flexDirection: 'row', gap: spacing.md, padding: spacing.sm },
+  thumbnail: {
+    justifyContent: 'center',
+    padding: spacing.sm,
+    borderRadius: radii.photo,
+    backgroundColor: colors.background,
+  },
+  image: { width: 88, height: 84 },
+  texts: { flex: 1, justifyContent: 'center', gap: 2, paddingRight: spacing.xs },
+}));

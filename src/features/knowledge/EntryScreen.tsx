@@ -1,0 +1,109 @@
+import { useLocalSearchParams } from 'expo-router';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Icon } from '@/components/Icon';
+import { NumberMarker } from '@/components/NumberMarker';
+import { NotFoundScreen } from '@/components/screen/NotFoundScreen';
+import { Screen } from '@/components/screen/Screen';
+import { Text } from '@/components/Text';
+import { radii, spacing } from '@/core/theme';
+import { createThemedStyles } from '@/stores/theme';
+
+import { AddStepButton } from './AddStepButton';
+import { LabelledDiagram } from './LabelledDiagram';
+import { REFERENCE_ENTRIES } from './referenceEntries';
+
+function Section({ title, children }: PropsWithChildren<{ title: string }>): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.section}>
+      <Text role="heading" variant="heading">
+        {title}
+      </Text>
+      {children}
+    </View>
+  );
+}
+
+function SafetyNote({ text }: { text: string }): ReactNode {
+  const styles = useStyles();
+  return (
+    <View accessible style={styles.safetyNote}>
+      <Icon icon={TriangleAlert} color="warning" />
+      <View style={styles.rowText}>
+        <Text variant="smallStrong" color="warning">
+          Safety
+        </Text>
+        <Text variant="small">{text}</Text>
+      </View>
+    </View>
+  );
+}
+
+export function EntryScreen(): ReactNode {
+  const styles = useStyles();
+  const { entryId } = useLocalSearchParams<{ entryId: string }>();
+  const entry = REFERENCE_ENTRIES.find(({ id }) => id === entryId);
+  if (!entry) return <NotFoundScreen />;
+
+  return (
+    <Screen kind="detail" title={entry.name} isScrollable footer={<AddStepButton entry={entry} />}>
+      <LabelledDiagram entry={entry} />
+      <View style={styles.section}>
+        <Text>{entry.summary}</Text>
+        {entry.aliases.length > 0 && (
+          <Text
+            variant="small"
+            color="textSecondary"
+          >{`Related terms: ${entry.aliases.join(', ')}`}</Text>
+        )}
+      </View>
+      <Section title="Uses">
+        <Text>{entry.uses}</Text>
+      </Section>
+      <Section title={entry.type === 'joint' ? 'Proportions' : 'Rules of thumb'}>
+        {entry.guidelines.map(({ label, value }) => (
+          <View key={label} accessible style={styles.guideline}>
+            <Text variant="small" color="textSecondary">
+              {label}
+            </Text>
+            <Text variant="smallStrong">{value}</Text>
+          </View>
+        ))}
+      </Section>
+      {entry.safety !== undefined && <SafetyNote text={entry.safety} />}
+      <Section title="Steps">
+        {entry.steps.map((text, index) => (
+          <View key={text} accessible style={styles.step}>
+            <NumberMarker number={index + 1} />
+            <Text style={styles.rowText}>{text}</Text>
+          </View>
+        ))}
+      </Section>
+    </Screen>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  section: { gap: spacing.sm },
+  guideline: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+    paddingBottom: spacing.sm,
+    borderBottomWidth: 1,
+    borderColor: colors.border,
+  },
+  safetyNote: {
+    flexDirection: 'row',
+    gap: spacing.md,
+    padding: spacing.md,
+    borderRadius: radii.control,
+    backgroundColor: colors.warningSoft,
+  },
+  step: { flexDirection: 'row', gap: spacing.md, paddingBottom: spacing.xs },
+  rowText: { flex: 1, alignSelf: 'center' },
+}));

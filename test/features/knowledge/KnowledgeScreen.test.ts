@@ -1,0 +1,66 @@
+import { screen } from 'expo-router/testing-library';
+
+import { REFERENCE_ENTRIES } from '@/features/knowledge/referenceEntries';
+
+import { createFakeServices } from '../../fakes/createFakeServices';
+import { enterText, getControlNames, pressControl } from '../../support/actions';
+import { renderApp } from '../../support/renderApp';
+
+const SEARCH_LABEL = 'Search joints and processes';
+const [firstEntry] = REFERENCE_ENTRIES;
+
+function getListedNames(typeLabel) {
+  return getControlNames(new RegExp(` · ${typeLabel} · `)).map((name) => name.split(' · ')[0]);
+}
+
+describe('the list', () => {
+  beforeEach(async () => renderApp(await createFakeServices(), '/knowledge'));
+
+  test('starts with only joints', () => {
+    expect(getListedNames('Joint')).toContain('Mortise and tenon');
+    expect(getListedNames('Process')).toEqual([]);
+  });
+
+  test('shows only processes in the Processes segment', async () => {
+    await pressControl('Processes', 'radio');
+    expect(getListedNames('Process')).toContain('Milling');
+    expect(getListedNames('Joint')).toEqual([]);
+  });
+
+  test('shows matches of both types for a query', async () => {
+    await enterText(SEARCH_LABEL, 'shelves');
+    expect(getListedNames('Joint')).toContain('Housing');
+    expect(getListedNames('Process')).toEqual(['Film finishing']);
+  });
+
+  test('returns after Clear filters on a query without matches', async () => {
+    await enterText(SEARCH_LABEL, 'welding');
+    await pressControl('Clear filters');
+    expect(getListedNames('Joint')).toContain('Mortise and tenon');
+  });
+
+  test('opens the entry of a pressed row', async () => {
+    await pressControl(/^Through dovetail/);
+    expect(screen).toHavePathname('/reference/through-dovetail');
+  });
+});
+
+describe('the entry screen', () => {
+  beforeEach(async () => renderApp(await createFakeServices(), `/reference/${firstEntry.id}`));
+
+  test('shows the summary, uses, guidelines, safety note and steps', () => {
+    const { summary, uses, guidelines, safety, steps } = firstEntry;
+    for (const text of [summary, uses, ...guidelines.map(({ value }) => value), safety, ...steps]) {
+      expect(screen.getByText(text)).toBeVisible();
+    }
+  });
+
+  test('exposes the diagram as an image with its text alternative', () => {
+    expect(screen.getByRole('img', { name: firstEntry.imageDescription })).toBeVisible();
+  });
+});
+
+test('an unknown entry id shows the not-found screen', async () => {
+  await renderApp(await createFakeServices(), '/reference/unknown');
+  expect(screen.getByText('This page isn’t here')).toBeVisible();
+});
