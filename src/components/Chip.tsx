@@ -15,15 +15,23 @@ interface ChipProps {
   /** `radio` is one of a set, `checkbox` toggles, `menu` opens a list and `button` acts once. */
   kind?: 'radio' | 'checkbox' | 'menu' | 'button';
   isSelected?: boolean;
+  /** What a `menu` chip filters by. Screen readers hear it before a selected value. */
+  filterName?: string;
 }
 
-export function Chip({ label, onPress, kind = 'radio', isSelected = false }: ChipProps): ReactNode {
+export function Chip({
+  label,
+  onPress,
+  kind = 'radio',
+  isSelected = false,
+  filterName,
+}: ChipProps): ReactNode {
   const styles = useStyles();
   const color = isSelected ? 'onPrimary' : 'text';
   const isCheckable = kind === 'radio' || kind === 'checkbox';
   return (
     <Touchable
-      label={label}
+      label={filterName && isSelected ? `${filterName}: ${label}` : label}
       role={isCheckable ? kind : 'button'}
       aria-checked={isCheckable ? isSelected : undefined}
       onPress={onPress}

@@ -21,6 +21,7 @@ export function FactGrid({ facts }: { facts: Fact[] }): ReactNode {
   const { width, fontScale } = useWindowDimensions();
   const columnCount = Math.min(
     MAX_COLUMN_COUNT,
+    facts.filter((fact) => !fact.isFullWidth).length || 1,
     Math.floor(width / fontScale / WINDOW_WIDTH_PER_COLUMN) || 1,
   );
   return (
@@ -31,7 +32,7 @@ export function FactGrid({ facts }: { facts: Fact[] }): ReactNode {
           <View
             key={label}
             accessible
-            style={[styles.cell, { width: `${100 / (isFullWidth ? 1 : columnCount) - 0.01}%` }]}
+            style={[styles.cell, { minWidth: `${100 / (isFullWidth ? 1 : columnCount) - 0.01}%` }]}
           >
             <Text variant="small" color="textSecondary">
               {label}
@@ -45,5 +46,5 @@ export function FactGrid({ facts }: { facts: Fact[] }): ReactNode {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md, marginRight: -spacing.sm },
-  cell: { paddingRight: spacing.xs },
+  cell: { maxWidth: '100%', paddingRight: spacing.sm },
 });

@@ -17,6 +17,9 @@ const lightColors = {
   dangerSoft: '#FAE4E0',
   woodLight: '#E6C898',
   woodDark: '#A9744A',
+  woodPale: '#F3E4C2',
+  woodRed: '#C2744A',
+  woodDeep: '#7A5238',
   backdrop: '#17141099',
   /** Keeps `onPhoto` text above 4.5:1 even over a white photo. */
   photoScrim: '#0E0C0999',
@@ -47,6 +50,8 @@ const darkColors: Colors = {
   dangerSoft: '#40211D',
   woodLight: '#C9A772',
   woodDark: '#8A5C38',
+  woodPale: '#E0CDA4',
+  woodRed: '#B0653D',
   backdrop: '#000000B3',
 };
 

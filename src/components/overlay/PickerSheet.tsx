@@ -19,7 +19,7 @@ interface PickerListProps<Item> {
   getRow: (item: Item) => Omit<ListRowProps, 'onPress'>;
   onSelect: (item: Item) => unknown;
   /** Rows above the items, such as one that creates an item from the trimmed `query`. */
-  renderHeader?: (query: string) => ReactElement | null;
+  renderHeader?: (query: string, matchCount: number) => ReactElement | null;
   /** Shown while there are no `items` and no query. */
   emptyState?: ReactElement;
 }
@@ -36,7 +36,7 @@ export function PickerList<Item extends { id: string }>({
 }: PickerListProps<Item>): ReactNode {
   const [query, setQuery] = useState('');
   const matchingItems = useSearch(items, getSearchText, query);
-  const header = renderHeader?.(query.trim());
+  const header = renderHeader?.(query.trim(), matchingItems.length);
   const noMatches = header ? null : (
     <Text color="textSecondary" isCentered style={styles.noMatches}>
       Nothing matches. Try other words.

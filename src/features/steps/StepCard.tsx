@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
@@ -9,7 +8,6 @@ import { View } from 'react-native';
 
 import { Card } from '@/components/Card';
 import { ExpandableText } from '@/components/ExpandableText';
-import { IconButton } from '@/components/IconButton';
 import { NumberMarker } from '@/components/NumberMarker';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
@@ -21,6 +19,7 @@ import { confirmDeletion, showMenu } from '@/stores/dialog';
 import { useFormatter } from '@/stores/formatter';
 import { createThemedStyles } from '@/stores/theme';
 
+import { DragHandle } from './DragHandle';
 import { useStepDeletion } from './useStepDeletion';
 
 interface StepCardProps {
@@ -98,14 +97,7 @@ export function StepCard({
               </Text>
             )}
           </Touchable>
-          {/* Dragging the handle moves the step; a tap or a screen reader opens the same moves as a menu. */}
-          <IconButton
-            label={`Move ${step.title}`}
-            icon={GripVertical}
-            color="textSecondary"
-            onPressIn={onDragStart}
-            onPress={openMenu}
-          />
+          <DragHandle label={`Move ${step.title}`} onDragStart={onDragStart} onTap={openMenu} />
         </View>
         {step.description.trim() !== '' && (
           <ExpandableText text={step.description} variant="small" />

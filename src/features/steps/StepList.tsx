@@ -8,11 +8,11 @@ import { playDragHaptic } from '@/services/haptics';
 import { useDatabaseWrite } from '@/stores/database';
 import { runUserAction } from '@/stores/runUserAction';
 
+import { DRAG_ACTIVATION_DISTANCE } from './DragHandle';
 import { StepCard } from './StepCard';
 
 // Outside the handles' column the drag gesture would block scrolling and the back swipe.
 const HANDLE_COLUMN = { right: 0, width: spacing.lg + sizes.touchTarget };
-const DRAG_ACTIVATION_DISTANCE = 8;
 
 interface StepListProps {
   workId: string;

@@ -7,9 +7,9 @@ export const WORKBENCH_DRAWING: Drawing = [
   { path: 'M50 54c14-2 24 3 40 1M98 57c14-4 26 1 42-2', isDetail: true },
   { path: 'M26 49h19v24l-4 9H30l-4-9z', fill: 'surfaceMuted' },
   { path: 'M22 75l27-14' },
-  { path: 'M31.500 68a4 4 0 1 0 8 0a4 4 0 1 0-8 0', fill: 'surface' },
+  { path: 'M31.5 68a4 4 0 1 0 8 0a4 4 0 1 0-8 0', fill: 'surface' },
   {
-    path: 'M69 40c3-6 4-11 0-17 4-3 10-2 12 1-4 4-4 10-1 16zM105 40l1-5a4.500 4.500 0 1 1 4 0l1 5z',
+    path: 'M69 40c3-6 4-11 0-17 4-3 10-2 12 1-4 4-4 10-1 16zM105 40l1-5a4.5 4.5 0 1 1 4 0l1 5z',
     fill: 'woodDark',
   },
   { path: 'M82 20l3-2 15 22h-5z', fill: 'surface' },
@@ -31,7 +31,7 @@ export const SAW_DRAWING: Drawing = [
     path: 'M104 32h16c8 6 18 4 26-2 3 5 0 9-4 12 8 14 8 26 6 36l5 7c-12 4-24 2-32-8l-17-10zM122 50c-2 8 2 18 9 23 8-3 6-20-1-25z',
     fill: 'surfaceMuted',
   },
-  { path: 'M111 43h.100M111 58h.100M24 98h70', isDetail: true },
+  { path: 'M111 43h.1M111 58h.1M24 98h70', isDetail: true },
 ];
 
 export const CAMERA_DRAWING: Drawing = [

@@ -1,12 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { Card } from '@/components/Card';
-import { ExpandableText } from '@/components/ExpandableText';
-import { FactGrid, type Fact } from '@/components/FactGrid';
-import { Text } from '@/components/Text';
+import { FactCard } from '@/components/FactCard';
+import type { Fact } from '@/components/FactGrid';
 import type { Formatter } from '@/core/formatter';
-import { spacing } from '@/core/theme';
 import type { Work } from '@/db/schema';
 import { useFormatter } from '@/stores/formatter';
 
@@ -35,32 +31,21 @@ export function WorkFacts({ work }: { work: Work }): ReactNode {
   const formatter = useFormatter();
   const { formatDate, formatNumber } = formatter;
   return (
-    <Card style={styles.card}>
-      <FactGrid
-        facts={[
-          { label: 'Hours', value: formatNumber(work.hours) },
-          {
-            label: 'Difficulty',
-            value: work.difficulty === null ? null : `${work.difficulty} of 5`,
-          },
-          {
-            label: work.status === 'planned' ? 'Start date' : 'Started',
-            value: work.startDate && formatDate(work.startDate),
-          },
-          { label: 'Finish date', value: work.finishDate && formatDate(work.finishDate) },
-          getDispositionFact(work, formatter),
-        ]}
-      />
-      {work.notes.trim() !== '' && (
-        <View>
-          <Text variant="small" color="textSecondary">
-            Notes
-          </Text>
-          <ExpandableText text={work.notes} />
-        </View>
-      )}
-    </Card>
+    <FactCard
+      notes={work.notes}
+      facts={[
+        { label: 'Hours', value: formatNumber(work.hours) },
+        {
+          label: 'Difficulty',
+          value: work.difficulty === null ? null : `${work.difficulty} of 5`,
+        },
+        {
+          label: work.status === 'planned' ? 'Start date' : 'Started',
+          value: work.startDate && formatDate(work.startDate),
+        },
+        { label: 'Finish date', value: work.finishDate && formatDate(work.finishDate) },
+        getDispositionFact(work, formatter),
+      ]}
+    />
   );
 }
-
-const styles = StyleSheet.create({ card: { gap: spacing.md, paddingVertical: spacing.md } });

@@ -4,7 +4,7 @@ import { useEffect, type ReactNode } from 'react';
 import { DateField } from '@/components/form/DateField';
 import { EditorScreen } from '@/components/form/EditorScreen';
 import { FieldRow } from '@/components/form/FieldRow';
-import { HoursField, LengthField } from '@/components/form/numericFields';
+import { DimensionFields, HoursField } from '@/components/form/numericFields';
 import { SegmentedField } from '@/components/form/SegmentedField';
 import { TextField } from '@/components/form/TextField';
 import { useEditorForm } from '@/components/form/useEditorForm';
@@ -89,11 +89,14 @@ export function WorkEditorScreen(): ReactNode {
         options={DIFFICULTY_OPTIONS}
         emptyValue={null}
       />
-      <FieldRow control={control} names={['lengthMm', 'widthMm', 'heightMm']}>
-        <LengthField control={control} name="lengthMm" label="Length" />
-        <LengthField control={control} name="widthMm" label="Width" />
-        <LengthField control={control} name="heightMm" label="Height" />
-      </FieldRow>
+      <DimensionFields
+        control={control}
+        fields={[
+          { name: 'lengthMm', label: 'Length' },
+          { name: 'widthMm', label: 'Width' },
+          { name: 'heightMm', label: 'Height' },
+        ]}
+      />
       <FieldRow
         control={control}
         names={['startDate', 'finishDate']}

@@ -53,6 +53,7 @@ export function WorkFilterBar(): ReactNode {
       <ChipRow>
         <Chip
           kind="menu"
+          filterName="Category"
           label={hasCategoryFilter ? categoryLabel : 'Category'}
           isSelected={hasCategoryFilter}
           onPress={openCategoryMenu}

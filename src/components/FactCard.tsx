@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '@/core/theme';
+
+import { Card } from './Card';
+import { ExpandableText } from './ExpandableText';
+import { FactGrid, type Fact } from './FactGrid';
+import { Text } from './Text';
+
+/** A record's facts and notes. It renders nothing if both are empty. */
+export function FactCard({ facts, notes }: { facts: Fact[]; notes: string }): ReactNode {
+  const hasFacts = facts.some((fact) => fact.value);
+  const hasNotes = notes.trim() !== '';
+  if (!hasFacts && !hasNotes) return null;
+  return (
+    <Card style={styles.card}>
+      {hasFacts && <FactGrid facts={facts} />}
+      {hasNotes && (
+        <View>
+          <Text variant="small" color="textSecondary">
+            Notes
+          </Text>
+          <ExpandableText text={notes} />
+        </View>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ card: { gap: spacing.md, paddingVertical: spacing.md } });
