@@ -1,11 +1,12 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { StyleSheet } from 'react-native';
 
 import { advanceTime } from './renderApp';
 
 /** Presses the control with the accessible `name`, a string or a regular expression. */
 export async function pressControl(name, role = 'button') {
   const control = screen.getByRole(role, { name });
-  await act(async () => fireEvent.press(control));
+  await act(async () => fireEvent.press(control, { nativeEvent: {} }));
   await advanceTime();
 }
 
@@ -23,9 +24,19 @@ export async function pickDate(label, localTime) {
   await advanceTime();
 }
 
-/** Returns the accessible names of the matching controls, in tree order. */
+/** A virtualized list reuses its rows and positions them, so tree order is not screen order. */
+function getRowOffset(element) {
+  return element
+    ? (StyleSheet.flatten(element.props.style)?.top ?? getRowOffset(element.parent))
+    : 0;
+}
+
+/** Returns the accessible names of the matching controls, from top to bottom. */
 export function getControlNames(name, role = 'button') {
-  return screen.queryAllByRole(role, { name }).map((control) => control.props.accessibilityLabel);
+  return screen
+    .queryAllByRole(role, { name })
+    .sort((first, second) => getRowOffset(first) - getRowOffset(second))
+    .map((control) => control.props.accessibilityLabel);
 }
 
 /** Lets the app log errors during this test. Returns the mock that receives them. */

@@ -1,27 +1,93 @@
-import { test } from '@playwright/test';
+import { test, type Page } from '@playwright/test';
 
-import { enterText, pressControl } from '../../../test/e2e/actions';
+import { enterText, getControl, pressControl } from '../../../test/e2e/actions';
 import { captureScreen } from '../capture';
 
+const LONG_TITLE = 'Quartersawn white oak sideboard with hand-cut dovetails '
+  .repeat(4)
+  .slice(0, 200);
+
+async function openSection(page: Page, name: RegExp): Promise<void> {
+  await pressControl(page, name, 'tab');
+  await getControl(page, name, 'tab').evaluate((tab) => tab.scrollIntoView());
+}
+
 test('first work', async ({ page }) => {
-  await page.goto('/');
+  await page.goto('/?photos=denied');
   await captureScreen(page, 'works-empty');
   await pressControl(page, 'Add work');
   await pressControl(page, 'Save');
   await captureScreen(page, 'work-editor-error');
-  await enterText(page, 'Title', 'Walnut tray');
+  await pressControl(page, 'Take photo');
+  await captureScreen(page, 'work-camera-denied');
+  await pressControl(page, 'Not now');
+  await enterText(page, 'Title', LONG_TITLE);
   await pressControl(page, /^Category:/);
-  await captureScreen(page, 'category-picker-empty');
-  await pressControl(page, 'Add “Kitchen”');
-  await enterText(page, 'Length', '45 cm');
-  await enterText(page, 'Width', '300');
-  await enterText(page, 'Height', '45');
+  await captureScreen(page, 'work-category-picker');
+  await pressControl(page, 'Add “Furniture”');
+  await enterText(page, 'Length', '145 cm');
+  await enterText(page, 'Height', '99999');
+  await enterText(page, 'Hours worked', '9998.75');
   await pressControl(page, 'Sold', 'radio');
-  await enterText(page, 'Sale price', '80');
+  await enterText(page, 'Sale price', '999999999.99');
   await captureScreen(page, 'work-editor-end');
   await pressControl(page, 'Save');
   await pressControl(page, 'Start');
-  await captureScreen(page, 'work-detail-empty');
+  await captureScreen(page, 'work-detail-long');
+  await openSection(page, /^Photos/);
+  await captureScreen(page, 'work-photos-empty');
+  await pressControl(page, 'Back');
+  await captureScreen(page, 'works-long');
+});
+
+test('sample works', async ({ page }) => {
+  await page.goto('/?sample');
+  await captureScreen(page, 'works');
+  await enterText(page, 'Search works', 'canoe');
+  await captureScreen(page, 'works-no-matches');
+  await pressControl(page, 'Category');
+  await captureScreen(page, 'works-category-menu');
+  await pressControl(page, 'Edit categories');
+  await captureScreen(page, 'works-categories');
+});
+
+test('sample work', async ({ page }) => {
+  await page.goto('/?sample');
+  await pressControl(page, /^Walnut tray/);
+  await captureScreen(page, 'work-detail');
+  await pressControl(page, 'Edit work');
+  await captureScreen(page, 'work-editor');
+  await pressControl(page, 'Close');
   await pressControl(page, 'Add time');
-  await captureScreen(page, 'add-time');
+  await captureScreen(page, 'work-add-time');
+  await pressControl(page, 'Close');
+  await openSection(page, /^Notes/);
+  await captureScreen(page, 'work-notes');
+  await openSection(page, /^Photos/);
+  await captureScreen(page, 'work-photos');
+  await pressControl(page, 'View photo 2');
+  await captureScreen(page, 'work-photo-viewer');
+  await pressControl(page, 'Back');
+  await openSection(page, /^Steps/);
+  await captureScreen(page, 'work-steps');
+  await pressControl(page, /^Step 1:/);
+  await captureScreen(page, 'work-step-editor');
+  await pressControl(page, 'Delete step');
+  await captureScreen(page, 'work-step-deletion');
+});
+
+test('unknown work', async ({ page }) => {
+  await page.goto('/works/unknown');
+  await captureScreen(page, 'work-not-found');
+});
+
+test('no categories', async ({ page }) => {
+  await page.goto('/categories');
+  await captureScreen(page, 'works-categories-empty');
+});
+
+test('database failure', async ({ page }) => {
+  await page.route('**/*.wasm', (route) => route.abort());
+  await page.goto('/');
+  await captureScreen(page, 'works-startup-failure');
 });

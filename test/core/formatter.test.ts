@@ -1,0 +1,43 @@
+import { createFormatter } from '@/core/formatter';
+
+import { setTimeZone } from '../support/device';
+
+const OPTIONS = { locale: 'en-GB', decimalSeparator: '.', currency: 'GBP', unitSystem: 'metric' };
+
+test.each(['America/Los_Angeles', 'Pacific/Kiritimati'])(
+  'formatDate keeps the day in %s',
+  (timeZone) => {
+    setTimeZone(timeZone);
+    expect(createFormatter(OPTIONS).formatDate('2024-05-10')).toBe('10 May 2024');
+  },
+);
+
+test('formatDateTime follows a time zone change', () => {
+  const { formatDateTime } = createFormatter(OPTIONS);
+  setTimeZone('Pacific/Auckland');
+  expect(formatDateTime('2024-05-10T22:15:00.000Z')).toBe('11 May 2024, 10:15');
+});
+
+test.each([
+  ['1.005', '£1.01'],
+  ['1271', '£1,271.00'],
+])('formatMoney(%s) is %s', (amount, expected) => {
+  expect(createFormatter(OPTIONS).formatMoney(amount)).toBe(expected);
+});
+
+test('formatMoney follows the locale', () => {
+  const { formatMoney } = createFormatter({ ...OPTIONS, locale: 'de-DE', currency: 'EUR' });
+  expect(formatMoney('1250.5')).toBe('1.250,50\u00a0€');
+});
+
+test('formatUnitPrice keeps 4 fraction digits', () => {
+  expect(createFormatter(OPTIONS).formatUnitPrice('0.0125')).toBe('£0.0125');
+});
+
+test.each([
+  [{ long: 450, wide: 300, high: 45 }, '450 × 300 × 45\u00a0mm'],
+  [{ long: 450, wide: null, high: 45 }, '450\u00a0mm long, 45\u00a0mm high'],
+  [{ long: null, wide: null, high: null }, ''],
+])('formatDimensions(%j) is %j', (dimensions, expected) => {
+  expect(createFormatter(OPTIONS).formatDimensions(dimensions)).toBe(expected);
+});

@@ -1,0 +1,71 @@
+import { screen } from 'expo-router/testing-library';
+
+import { getWorkDetail } from '@/db/works';
+
+import { createFakeServices } from '../../fakes/createFakeServices';
+import { enterText, getControlNames, pressControl } from '../../support/actions';
+import { insertCategory, insertWork } from '../../support/records';
+import { renderApp } from '../../support/renderApp';
+
+let services, workId;
+const readWork = () => getWorkDetail(services.database, workId);
+
+beforeEach(async () => {
+  services = await createFakeServices();
+  insertCategory(services.database, { name: 'Boxes' });
+  workId = insertWork(services.database, {
+    categoryId: insertCategory(services.database, { name: 'Möbel' }).id,
+  }).id;
+});
+
+describe('the category field', () => {
+  beforeEach(async () => {
+    await renderApp(services, `/work-editor?workId=${workId}`);
+    await pressControl('Category: Möbel');
+  });
+
+  test('assigns an existing category', async () => {
+    await pressControl('Boxes', 'radio');
+    await pressControl('Save');
+    expect(readWork().categoryName).toBe('Boxes');
+  });
+
+  test('creates and assigns a category from the query', async () => {
+    await enterText('Find or add a category', ' Jigs ');
+    await pressControl('Add “Jigs”');
+    await pressControl('Save');
+    expect(readWork().categoryName).toBe('Jigs');
+  });
+
+  test('does not offer to add a name that differs only in case', async () => {
+    await enterText('Find or add a category', 'MÖBEL');
+    expect(getControlNames(/^Add “/)).toEqual([]);
+  });
+});
+
+describe('the category editor', () => {
+  beforeEach(async () => {
+    await renderApp(services, '/categories');
+    await pressControl('Möbel · 1 work');
+  });
+
+  test.each(['Furniture', 'MÖBEL'])('renames the category to %s', async (name) => {
+    await enterText('Name', name);
+    await pressControl('Save');
+    expect(readWork().categoryName).toBe(name);
+  });
+
+  test('refuses the name of another category in any case', async () => {
+    await enterText('Name', ' boxes');
+    await pressControl('Save');
+    expect(screen.getByRole('alert')).toHaveTextContent(
+      'You already have a category with this name.',
+    );
+  });
+
+  test('deleting the category leaves its work uncategorised', async () => {
+    await pressControl('Delete category');
+    await pressControl('Delete');
+    expect(readWork().categoryId).toBeNull();
+  });
+});

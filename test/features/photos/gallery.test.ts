@@ -1,0 +1,83 @@
+import { screen } from 'expo-router/testing-library';
+
+import { assignMissingCovers } from '@/db/workPhotos';
+import { getWorkDetail } from '@/db/works';
+
+import { createSourceUris, insertPhotoWithFile } from './photoFixtures';
+import { createFakeServices } from '../../fakes/createFakeServices';
+import { pressControl } from '../../support/actions';
+import { insertWork } from '../../support/records';
+import { renderApp, restartApp } from '../../support/renderApp';
+
+let services, workId, firstPhoto, secondPhoto;
+const readWork = () => getWorkDetail(services.database, workId);
+
+beforeEach(async () => {
+  services = await createFakeServices();
+  workId = insertWork(services.database).id;
+  [firstPhoto, secondPhoto] = [0, 1].map((order) =>
+    insertPhotoWithFile(services, { ownerId: workId, order }),
+  );
+  assignMissingCovers(services.database);
+  await renderApp(services, `/works/${workId}`);
+  await pressControl('Photos 2', 'tab');
+});
+
+test('library photos are appended to the gallery at once', async () => {
+  services.photoPicker.pickPhotos.mockResolvedValue(createSourceUris(10));
+  await pressControl('Choose from library');
+  expect(readWork().gallery).toHaveLength(12);
+  expect(readWork().gallery.map(({ fileUri }) => fileUri)).toEqual([
+    ...services.photoStore.fileUris,
+  ]);
+});
+
+test('a restart behind the camera adds the pending photo and reopens the gallery', async () => {
+  services.photoPicker.pickPhotos.mockReturnValue(new Promise(() => {}));
+  await pressControl('Take photo');
+  services.photoPicker.takePendingPhotos.mockResolvedValueOnce(createSourceUris(1));
+  await restartApp(services);
+  expect(screen.getByRole('tab', { name: 'Photos 3' })).toBeSelected();
+});
+
+test('a cover chosen in the editor joins the gallery, which keeps the previous cover', async () => {
+  await pressControl('Edit work');
+  await pressControl('Take photo');
+  await pressControl('Save');
+  const { gallery, coverPhotoId } = readWork();
+  expect(gallery.map(({ id }) => id)).toEqual([firstPhoto.id, secondPhoto.id, coverPhotoId]);
+});
+
+describe('the viewer', () => {
+  beforeEach(() => pressControl('View photo 2'));
+
+  test('opens on the pressed photo', () => {
+    expect(screen.getByText('2 of 2')).toBeVisible();
+  });
+
+  test('"Set as cover" stores coverPhotoId', async () => {
+    await pressControl('Set as cover');
+    expect(readWork().coverPhotoId).toBe(secondPhoto.id);
+  });
+
+  test('Share passes the absolute URI', async () => {
+    await pressControl('Share');
+    expect(services.fileExchange.shareFile).toHaveBeenCalledWith(
+      `file:///documents/${secondPhoto.fileUri}`,
+      'image/jpeg',
+    );
+  });
+
+  test('Delete removes the row and the file', async () => {
+    await pressControl('Delete photo');
+    await pressControl('Delete');
+    expect(readWork().gallery).toEqual([firstPhoto]);
+    expect([...services.photoStore.fileUris]).toEqual([firstPhoto.fileUri]);
+  });
+
+  test('closes after the last photo is deleted', async () => {
+    for (const label of ['Delete photo', 'Delete', 'Delete photo', 'Delete'])
+      await pressControl(label);
+    expect(screen.getByText('No photos yet')).toBeVisible();
+  });
+});

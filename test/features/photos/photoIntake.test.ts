@@ -1,0 +1,145 @@
+import { screen } from 'expo-router/testing-library';
+
+import { photos } from '@/db/schema';
+import { getStep } from '@/db/steps';
+
+import { createSourceUris, insertPhotoWithFile } from './photoFixtures';
+import { createFakeServices } from '../../fakes/createFakeServices';
+import { allowLoggedErrors, enterText, getControlNames, pressControl } from '../../support/actions';
+import { failWrites } from '../../support/database';
+import { insertStep, insertWork } from '../../support/records';
+import { advanceTime, renderApp, restartApp } from '../../support/renderApp';
+
+const STAGING_DURATION_MS = 1000;
+
+let services, step, savedPhoto;
+const readFileUris = () => [...services.photoStore.fileUris];
+const readRowFileUris = () =>
+  getStep(services.database, step.id).photos.map(({ fileUri }) => fileUri);
+const countFormPhotos = () => getControlNames(/^Remove photo/).length;
+
+async function chooseFromLibrary(count) {
+  services.photoPicker.pickPhotos.mockResolvedValue(createSourceUris(count));
+  await pressControl('Choose from library');
+}
+
+function delayStaging() {
+  const stageImage = services.photoStore.stageImage.getMockImplementation();
+  services.photoStore.stageImage.mockImplementation(() =>
+    new Promise((resolve) => setTimeout(resolve, STAGING_DURATION_MS)).then(stageImage),
+  );
+}
+
+beforeEach(async () => {
+  services = await createFakeServices();
+  step = insertStep(services.database, { workId: insertWork(services.database).id, title: 'Mill' });
+  savedPhoto = insertPhotoWithFile(services, { ownerType: 'step', ownerId: step.id });
+  await renderApp(services, `/works/${step.workId}`);
+  await pressControl('Step 1: Mill');
+});
+
+test('Save writes one file and one row for each added photo', async () => {
+  await chooseFromLibrary(2);
+  await pressControl('Save');
+  expect(readRowFileUris()).toHaveLength(3);
+  expect(readFileUris()).toEqual(readRowFileUris());
+});
+
+test('Save deletes the row and file of a removed photo', async () => {
+  await pressControl('Remove photo 1');
+  await pressControl('Save');
+  expect([...readRowFileUris(), ...readFileUris()]).toEqual([]);
+});
+
+test('discarding adds no file and deletes no saved photo', async () => {
+  await chooseFromLibrary(2);
+  await pressControl('Remove photo 1');
+  await pressControl('Close');
+  await pressControl('Discard');
+  expect(readFileUris()).toEqual([savedPhoto.fileUri]);
+  expect(readRowFileUris()).toEqual([savedPhoto.fileUri]);
+});
+
+test('the picker is limited to the remaining count', async () => {
+  await chooseFromLibrary(1);
+  expect(services.photoPicker.pickPhotos).toHaveBeenCalledWith('library', 8);
+});
+
+test('the ninth photo disables adding', async () => {
+  await chooseFromLibrary(8);
+  expect(screen.getByRole('button', { name: 'Take photo' })).toBeDisabled();
+  expect(screen.getByRole('button', { name: 'Choose from library' })).toBeDisabled();
+});
+
+test('photos beyond the limit are left out, with a message', async () => {
+  await chooseFromLibrary(10);
+  expect(countFormPhotos()).toBe(9);
+  expect(screen.getByText('There is room for only 8 of these 10 photos.')).toBeVisible();
+});
+
+test('photos are staged one at a time, with progress', async () => {
+  delayStaging();
+  await chooseFromLibrary(5);
+  await advanceTime(2 * STAGING_DURATION_MS);
+  expect(screen.getByText('Adding photo 3 of 5')).toBeVisible();
+  expect(services.photoStore.stageImage).toHaveBeenCalledTimes(3);
+});
+
+test('Save waits for photos that are still being staged', async () => {
+  delayStaging();
+  await chooseFromLibrary(3);
+  await pressControl('Save');
+  await advanceTime(3 * STAGING_DURATION_MS);
+  expect(readRowFileUris()).toHaveLength(4);
+});
+
+test('one photo that fails to stage loses none of the others', async () => {
+  allowLoggedErrors();
+  services.photoStore.stageImage.mockRejectedValueOnce(new Error('Could not decode'));
+  await chooseFromLibrary(3);
+  expect(countFormPhotos()).toBe(3);
+  expect(screen.getByText(/^1 of 3 photos couldn’t be added/)).toBeVisible();
+});
+
+test('a full disk on Save keeps the photos in the form for a retry', async () => {
+  allowLoggedErrors();
+  await chooseFromLibrary(2);
+  services.photoStore.saveFile.mockRejectedValueOnce(new Error('ENOSPC'));
+  await pressControl('Save');
+  expect(readRowFileUris()).toHaveLength(1);
+  await pressControl('Save');
+  expect(readRowFileUris()).toHaveLength(3);
+});
+
+test('a failed commit removes the new files and keeps the saved one', async () => {
+  allowLoggedErrors();
+  failWrites(services.database, 'INSERT', photos);
+  await chooseFromLibrary(2);
+  await pressControl('Save');
+  expect(readFileUris()).toEqual([savedPhoto.fileUri]);
+});
+
+test.each([
+  ['Take photo', 'Camera access is off'],
+  ['Choose from library', 'Photo access is off'],
+])('"%s" without permission shows "%s" and links to settings', async (label, expectedTitle) => {
+  services.photoPicker.requestPermission.mockResolvedValue(false);
+  await pressControl(label);
+  expect(screen.getByText(expectedTitle)).toBeVisible();
+  await pressControl('Open settings');
+  expect(services.systemUi.openSettings).toHaveBeenCalled();
+  expect(services.photoPicker.pickPhotos).not.toHaveBeenCalled();
+});
+
+test('a restart behind the camera reopens the editor with its text and the pending photo', async () => {
+  await enterText('Description', 'Fence at 12 mm');
+  services.photoPicker.pickPhotos.mockReturnValue(new Promise(() => {}));
+  await pressControl('Take photo');
+
+  services.photoPicker.takePendingPhotos.mockResolvedValueOnce(createSourceUris(1));
+  await restartApp(services);
+  await pressControl('Save');
+
+  expect(getStep(services.database, step.id).description).toBe('Fence at 12 mm');
+  expect(readRowFileUris()).toHaveLength(2);
+});

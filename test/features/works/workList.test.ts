@@ -1,0 +1,127 @@
+import { screen } from 'expo-router/testing-library';
+
+import { createFakeServices } from '../../fakes/createFakeServices';
+import { enterText, getControlNames, pressControl } from '../../support/actions';
+import { recordStatements } from '../../support/database';
+import { insertCategory, insertPhoto, insertWork } from '../../support/records';
+import { renderApp } from '../../support/renderApp';
+
+const getTitles = () => getControlNames(/ hours?$/).map((name) => name.split(' · ')[0]);
+
+describe('with three works', () => {
+  let database;
+  beforeEach(async () => {
+    const services = await createFakeServices();
+    database = services.database;
+    const categoryId = insertCategory(database, { name: 'Furniture' }).id;
+    insertWork(database, {
+      title: 'Étagère',
+      categoryId,
+      status: 'finished',
+      startDate: '2024-03-01',
+      lastActivityAt: '2024-06-01T00:00:00.000Z',
+    });
+    insertWork(database, {
+      title: 'Stool',
+      categoryId,
+      status: 'in_progress',
+      hours: '6.5',
+      startDate: '2023-01-01',
+      lastActivityAt: '2024-06-02T00:00:00.000Z',
+    });
+    insertWork(database, { title: 'Tray', lastActivityAt: '2024-06-03T00:00:00.000Z' });
+    await renderApp(services);
+  });
+
+  test('a row has the title, category, status and hours', () => {
+    expect(getControlNames(/^Stool/)).toEqual(['Stool · Furniture · In progress · 6.5 hours']);
+  });
+
+  test('the default order is lastActivityAt descending', () => {
+    expect(getTitles()).toEqual(['Tray', 'Stool', 'Étagère']);
+  });
+
+  test('sorting by start date puts the latest first and unstarted works last', async () => {
+    await pressControl('Sort works');
+    await pressControl('Start date', 'radio');
+    expect(getTitles()).toEqual(['Étagère', 'Stool', 'Tray']);
+  });
+
+  test('a status chip filters by status', async () => {
+    await pressControl('In progress', 'radio');
+    expect(getTitles()).toEqual(['Stool']);
+  });
+
+  test.each([
+    ['Furniture', ['Stool', 'Étagère']],
+    ['Uncategorised', ['Tray']],
+  ])('the category filter %s lists %j', async (option, expected) => {
+    await pressControl('Category');
+    await pressControl(option, 'radio');
+    expect(getTitles()).toEqual(expected);
+  });
+
+  test('search matches titles without running SQL', async () => {
+    const statements = await recordStatements(database, () => enterText('Search works', 'etagere'));
+    expect(getTitles()).toEqual(['Étagère']);
+    expect(statements).toEqual([]);
+  });
+
+  test('"Clear filters" restores the list when nothing matches', async () => {
+    await pressControl('Finished', 'radio');
+    await enterText('Search works', 'tray');
+    expect(screen.getByText('Nothing matches')).toBeVisible();
+    await pressControl('Clear filters');
+    expect(getTitles()).toHaveLength(3);
+  });
+
+  test('an edit shows in the list after going back', async () => {
+    await pressControl(/^Stool/);
+    await pressControl('Edit work');
+    await enterText('Title', 'Bench');
+    await pressControl('Save');
+    await pressControl('Back');
+    expect(getTitles()).toEqual(['Bench', 'Tray', 'Étagère']);
+  });
+
+  test('deleting the filtered category clears the filter', async () => {
+    await pressControl('Category');
+    await pressControl('Furniture', 'radio');
+    await pressControl('Category: Furniture');
+    await pressControl('Edit categories');
+    await pressControl(/^Furniture/);
+    await pressControl('Delete category');
+    await pressControl('Delete');
+    await pressControl('Back');
+    expect(getTitles()).toHaveLength(3);
+  });
+});
+
+test('a cover whose file is missing shows the placeholder', async () => {
+  const services = await createFakeServices();
+  const cover = insertPhoto(services.database, { ownerId: 'work-1' });
+  insertWork(services.database, { id: 'work-1', coverPhotoId: cover.id });
+  await renderApp(services);
+  expect(screen.getByLabelText('Photo missing')).toBeVisible();
+});
+
+describe('with 2,000 works', () => {
+  let statements;
+  beforeEach(async () => {
+    const services = await createFakeServices();
+    for (let index = 0; index < 2000; index++)
+      insertWork(services.database, { title: `Box ${index}` });
+    await renderApp(services, '/knowledge');
+    statements = await recordStatements(services.database, () => pressControl('Works', 'tab'));
+  });
+
+  test('opening the list runs at most 3 statements', () => {
+    expect(statements.length).toBeGreaterThan(0);
+    expect(statements.length).toBeLessThanOrEqual(3);
+  });
+
+  test('only the rows near the viewport are mounted', () => {
+    expect(getTitles().length).toBeGreaterThan(0);
+    expect(getTitles().length).toBeLessThan(30);
+  });
+});

@@ -1,0 +1,32 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import { loadPreferences, updatePreferences, usePreferences } from '@/stores/preferences';
+
+import { setDeviceLocale } from '../support/device';
+import { resetStores } from '../support/stores';
+
+const DEFAULTS = { theme: 'system', currency: 'GBP', unitSystem: 'metric' };
+
+test('updated preferences are loaded after a restart', async () => {
+  await updatePreferences({ unitSystem: 'imperial' });
+  resetStores();
+  await loadPreferences();
+  expect(usePreferences.getState()).toEqual({ ...DEFAULTS, unitSystem: 'imperial' });
+});
+
+test('the currency of the first launch outlasts a region change', async () => {
+  setDeviceLocale({ currencyCode: 'NZD' });
+  await loadPreferences();
+  setDeviceLocale({ currencyCode: 'EUR' });
+  await loadPreferences();
+  expect(usePreferences.getState().currency).toBe('NZD');
+});
+
+test.each(['{"theme":"sepia"}', '{"theme"'])(
+  'the stored value %s gives the defaults',
+  async (json) => {
+    await AsyncStorage.setItem('preferences', json);
+    await loadPreferences();
+    expect(usePreferences.getState()).toEqual(DEFAULTS);
+  },
+);
