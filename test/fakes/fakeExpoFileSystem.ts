@@ -3,11 +3,17 @@
 const DEFAULT_DOCUMENT_URI = 'file:///container/Documents';
 const CACHE_URI = 'file:///container/Caches';
 
-/** `files` maps each URI to its content. */
-export const disk = { files: new Map(), directories: new Set(), documentUri: DEFAULT_DOCUMENT_URI };
+/** `files` maps each URI to its content. `displayNames` names the files whose URI is opaque. */
+export const disk = {
+  files: new Map(),
+  displayNames: new Map(),
+  directories: new Set(),
+  documentUri: DEFAULT_DOCUMENT_URI,
+};
 
 export function resetDisk() {
   disk.files = new Map();
+  disk.displayNames = new Map();
   disk.directories = new Set([DEFAULT_DOCUMENT_URI, CACHE_URI]);
   disk.documentUri = DEFAULT_DOCUMENT_URI;
 }
@@ -16,7 +22,13 @@ function joinUri(parts) {
   return new URL(parts.map((part) => part.uri ?? part).join('/')).href;
 }
 
+function getDisplayName(file) {
+  return disk.displayNames.get(file.uri) ?? file.name;
+}
+
 export class Directory {
+  static pickDirectoryAsync = jest.fn();
+
   constructor(...parts) {
     this.uri = joinUri(parts);
   }
@@ -29,6 +41,22 @@ export class Directory {
     if (this.exists && !idempotent) throw new Error(`${this.uri} already exists`);
     disk.directories.add(this.uri);
   }
+
+  list() {
+    const files = [...disk.files.keys()].map((uri) => new File(uri));
+    return files.filter((file) => file.parentDirectory.uri === this.uri);
+  }
+
+  info() {
+    return { files: this.list().map(getDisplayName) };
+  }
+
+  createFile(name) {
+    const file = new File(this, name);
+    if (file.exists) throw new Error(`${file.uri} already exists`);
+    disk.files.set(file.uri, '');
+    return file;
+  }
 }
 
 export class File {
@@ -40,6 +68,14 @@ export class File {
     return disk.files.has(this.uri);
   }
 
+  get name() {
+    return decodeURIComponent(this.uri).split('/').at(-1);
+  }
+
+  get size() {
+    return disk.files.get(this.uri)?.length ?? 0;
+  }
+
   get parentDirectory() {
     return new Directory(this.uri.slice(0, this.uri.lastIndexOf('/')));
   }
@@ -48,9 +84,29 @@ export class File {
     if (!disk.files.delete(this.uri)) throw new Error(`${this.uri} does not exist`);
   }
 
-  async copy(destination, { overwrite = false } = {}) {
+  async bytes() {
+    if (!this.exists) throw new Error(`${this.uri} does not exist`);
+    return Uint8Array.from(Buffer.from(disk.files.get(this.uri)));
+  }
+
+  write(content) {
+    disk.files.set(this.uri, Buffer.from(content).toString());
+  }
+
+  async move(destination) {
+    await new Promise(setImmediate);
+    this.transferContent(destination, false);
+    this.delete();
+  }
+
+  async copy(target, { overwrite = false } = {}) {
     // The native copy completes on a later tick, so a missing `await` is observable.
     await new Promise(setImmediate);
+    const destination = target instanceof File ? target : new File(target, getDisplayName(this));
+    this.transferContent(destination, overwrite);
+  }
+
+  private transferContent(destination, overwrite) {
     if (!this.exists) throw new Error(`${this.uri} does not exist`);
     if (!destination.parentDirectory.exists)
       throw new Error(`${destination.uri} has no parent directory`);

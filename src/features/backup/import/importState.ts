@@ -38,15 +38,19 @@ async function readBackupFile(file: PickedFile): Promise<ImportState> {
   }
 }
 
-/** Opens the file picker, then shows the file on the import screen. Cancelling changes nothing. */
-export async function chooseBackupFile(fileExchange: FileExchange): Promise<void> {
-  const file = await fileExchange.pickFile();
-  if (!file) return;
+async function loadBackupFile(file: PickedFile): Promise<void> {
   const readingState: ImportState = { phase: 'reading' };
   setImportState(readingState);
-  router.navigate('/import');
   await waitForPaint();
   const nextState = await readBackupFile(file);
   // During a slow read, the user can leave the screen and pick another file.
   if (useImportState.getState() === readingState) setImportState(nextState);
+}
+
+/** Opens the file picker, then the import screen. It resolves before the file has been read. */
+export async function chooseBackupFile(fileExchange: FileExchange): Promise<void> {
+  const file = await fileExchange.pickFile();
+  if (!file) return;
+  void loadBackupFile(file);
+  router.navigate('/import');
 }

@@ -1,0 +1,44 @@
+import { screen } from 'expo-router/testing-library';
+import { StatusBar } from 'react-native';
+
+import { palettes } from '@/core/theme';
+
+import { createFakeServices } from '../fakes/createFakeServices';
+import { pressControl } from '../support/actions';
+import { renderApp, restartApp } from '../support/renderApp';
+
+let services;
+
+function getTitle() {
+  return screen.getByRole('heading', { name: 'Settings' });
+}
+
+beforeEach(async () => {
+  services = await createFakeServices();
+  await renderApp(services, '/settings');
+});
+
+test('choosing Dark while the system is light turns the app dark immediately', async () => {
+  expect(getTitle()).toHaveStyle({ color: palettes.light.text });
+
+  await pressControl('Dark', 'radio');
+
+  expect(getTitle()).toHaveStyle({ color: palettes.dark.text });
+});
+
+test('choosing Dark reaches the status bar and the system UI', async () => {
+  await pressControl('Dark', 'radio');
+
+  expect(screen.UNSAFE_getByType(StatusBar).props.barStyle).toBe('light-content');
+  expect(services.systemUi.setTheme).toHaveBeenLastCalledWith('dark');
+});
+
+test('after a restart the app is dark from its first render', async () => {
+  await pressControl('Dark', 'radio');
+  services.systemUi.setTheme.mockClear();
+
+  await restartApp(services, '/settings');
+
+  expect(getTitle()).toHaveStyle({ color: palettes.dark.text });
+  expect(services.systemUi.setTheme.mock.calls).toEqual([['dark']]);
+});

@@ -1,0 +1,33 @@
+import { exportBackup } from '@/features/backup/exportBackup';
+import { mergeBackup } from '@/features/backup/mergeBackup';
+import { parseBackup } from '@/features/backup/parseBackup';
+import { replaceArchive } from '@/features/backup/replaceArchive';
+
+import minimalBackup from '../../fixtures/minimalBackup.json';
+
+export const SETTINGS = { theme: 'dark', currency: 'EUR', unitSystem: 'imperial' };
+export const EXPORTED_AT = '2025-06-01T12:00:00.000Z';
+
+/** Returns the text of the fixture, which has one record in each table, after `editJson`. */
+export function createBackupText(editJson = () => {}) {
+  const json = JSON.parse(JSON.stringify(minimalBackup));
+  editJson(json);
+  return JSON.stringify(json, null, 2);
+}
+
+/** `content` is text or bytes. */
+export function parseContent(content) {
+  return parseBackup(Uint8Array.from(Buffer.from(content)));
+}
+
+export function exportText(database) {
+  return exportBackup(database, SETTINGS, new Date(EXPORTED_AT));
+}
+
+export function replaceWithText(database, text) {
+  return database.transaction((transaction) => replaceArchive(transaction, parseContent(text)));
+}
+
+export function mergeText(database, text) {
+  return database.transaction((transaction) => mergeBackup(transaction, parseContent(text)));
+}

@@ -1,0 +1,68 @@
+import { screen } from 'expo-router/testing-library';
+
+import { useSnackbar } from '@/stores/snackbar';
+
+import { createFakeServices } from '../../fakes/createFakeServices';
+import { allowLoggedErrors, pressControl } from '../../support/actions';
+import { insertWork } from '../../support/records';
+import { renderApp } from '../../support/renderApp';
+
+const FILE_NAME = 'archive-20250309-0915.json';
+
+let fileExchange;
+let work;
+
+beforeEach(async () => {
+  jest.useFakeTimers({ now: new Date('2025-03-09T09:15:00Z') });
+  const services = await createFakeServices();
+  fileExchange = services.fileExchange;
+  work = insertWork(services.database);
+  await renderApp(services, '/settings');
+});
+
+test('Export JSON shares a dated file with the records and the settings', async () => {
+  await pressControl(/^Export JSON/);
+
+  const [file] = fileExchange.sharedTextFiles;
+  expect(file).toMatchObject({ name: FILE_NAME, mimeType: 'application/json' });
+  expect(JSON.parse(file.text)).toMatchObject({ works: [work], settings: { currency: 'GBP' } });
+});
+
+test('Export JSON shows no message after the share sheet closes', async () => {
+  await pressControl(/^Export JSON/);
+
+  expect(useSnackbar.getState().message).toBeNull();
+});
+
+test('a second press while the share sheet is open is ignored', async () => {
+  fileExchange.shareTextFile.mockReturnValue(new Promise(() => {}));
+
+  await pressControl(/^Export JSON/);
+  await pressControl(/^Export JSON/);
+
+  expect(fileExchange.shareTextFile).toHaveBeenCalledTimes(1);
+});
+
+test('a failed export is reported', async () => {
+  allowLoggedErrors();
+  fileExchange.shareTextFile.mockRejectedValue(new Error('ENOSPC'));
+
+  await pressControl(/^Export JSON/);
+
+  expect(screen.getByText(/That didn’t work/)).toBeVisible();
+});
+
+test('saving to a directory writes the file and names it', async () => {
+  await pressControl(/^Save JSON to a folder/);
+
+  expect(fileExchange.directory.textFiles).toMatchObject([{ name: FILE_NAME }]);
+  expect(screen.getByText(`Saved as ${FILE_NAME}`)).toBeVisible();
+});
+
+test('cancelling the directory picker shows no message', async () => {
+  fileExchange.pickDirectory.mockResolvedValue(null);
+
+  await pressControl(/^Save JSON to a folder/);
+
+  expect(useSnackbar.getState().message).toBeNull();
+});

@@ -1,0 +1,113 @@
+import { act, screen } from 'expo-router/testing-library';
+
+import { readArchive } from '@/db/archive';
+
+import { pickImportFile } from './backupActions';
+import { createBackupText } from './backupFixtures';
+import { createFakeServices } from '../../fakes/createFakeServices';
+import { createPickedFile } from '../../fakes/fakeFileExchange';
+import { allowLoggedErrors, pressControl } from '../../support/actions';
+import { insertWork } from '../../support/records';
+import { renderApp } from '../../support/renderApp';
+
+const JPEG_BYTES = [0xff, 0xd8, 0xff, 0xe0, 0x00, 0x10, 0x4a, 0x46, 0x49, 0x46];
+
+let services;
+let storedArchive;
+
+beforeEach(async () => {
+  services = await createFakeServices();
+  insertWork(services.database);
+  insertWork(services.database);
+  storedArchive = readArchive(services.database);
+  await renderApp(services, '/settings');
+});
+
+test('a valid file shows its date, and its counts beside the stored counts', async () => {
+  await pickImportFile(services, createBackupText());
+
+  expect(screen.getByText(/9 Mar 2025, 0?9:15/)).toBeVisible();
+  expect(screen.getByLabelText('Works: 1 in the file, 2 on this phone')).toBeVisible();
+  expect(screen.getByLabelText('Tools: 1 in the file, 0 on this phone')).toBeVisible();
+});
+
+test('leaving the preview changes nothing', async () => {
+  await pickImportFile(services, createBackupText());
+  await pressControl('Back');
+
+  expect(screen).toHavePathname('/settings');
+  expect(readArchive(services.database)).toEqual(storedArchive);
+});
+
+test.each([
+  ['EUR', 1],
+  ['GBP', 0],
+])('a file in %s on a phone in GBP shows %i currency warnings', async (currency, expectedCount) => {
+  const text = createBackupText((json) => (json.settings = { currency }));
+
+  await pickImportFile(services, text);
+
+  expect(screen.queryAllByText(/^This file’s prices are in/)).toHaveLength(expectedCount);
+});
+
+test('cancelling the picker stays on Settings', async () => {
+  await pressControl(/^Import JSON/);
+
+  expect(screen).toHavePathname('/settings');
+});
+
+test.each([
+  ['a truncated file', createBackupText().slice(0, 900), /incomplete or damaged/],
+  ['an empty file', '', 'It is empty.'],
+  ['a JPEG', JPEG_BYTES, /isn’t a Kerfbook backup/],
+  ['schemaVersion 2', createBackupText((json) => (json.schemaVersion = 2)), /newer version/],
+  ['a duplicate id', createBackupText(({ works }) => works.push(works[0])), /same ID/],
+  ['a dangling reference', createBackupText((json) => (json.tools = [])), /refers to a tool/],
+  [
+    'a fileUri outside the photo directory',
+    createBackupText((json) => (json.photos[0].fileUri = '../SQLite/archive.db')),
+    /invalid file name/,
+  ],
+])('%s shows its cause and changes nothing', async (_name, content, expectedCause) => {
+  await pickImportFile(services, content);
+
+  expect(screen.getByText("This file can't be read")).toBeVisible();
+  expect(screen.getByText(expectedCause)).toBeVisible();
+  expect(readArchive(services.database)).toEqual(storedArchive);
+});
+
+test('a file over 100 MB is refused before it is read', async () => {
+  const file = await pickImportFile(services, '', { byteCount: 100 * 1024 * 1024 + 1 });
+
+  expect(screen.getByText(/larger than 100 MB/)).toBeVisible();
+  expect(file.readBytes).not.toHaveBeenCalled();
+});
+
+test('a read error is shown as the cause', async () => {
+  allowLoggedErrors();
+
+  await pickImportFile(services, '', { readBytes: () => Promise.reject(new Error('EIO')) });
+
+  expect(screen.getByText(/It couldn’t be opened/)).toBeVisible();
+});
+
+test('choosing another file after an invalid one shows its preview', async () => {
+  await pickImportFile(services, '{}');
+  services.fileExchange.pickFile.mockResolvedValue(createPickedFile(createBackupText()));
+
+  await pressControl('Choose another file');
+
+  expect(screen.getByRole('button', { name: 'Merge' })).toBeVisible();
+});
+
+test('a slow read that the user left does not replace the preview of the next file', async () => {
+  let finishRead;
+  const readBytes = () => new Promise((resolve) => (finishRead = resolve));
+  await pickImportFile(services, '', { readBytes });
+  await pressControl('Back');
+  await pickImportFile(services, createBackupText());
+
+  await act(async () => finishRead(new Uint8Array()));
+
+  expect(screen.getByRole('button', { name: 'Merge' })).toBeVisible();
+});
