@@ -12,6 +12,19 @@ export default defineConfig({
   ...baseConfig,
   testDir: 'scenes',
   testMatch: '*.ts',
+  use: {
+    ...baseConfig.use,
+    // A browser reports no local currency, where a phone with this locale would report pounds.
+    storageState: {
+      cookies: [],
+      origins: [
+        {
+          origin: baseConfig.use?.baseURL ?? '',
+          localStorage: [{ name: 'preferences', value: JSON.stringify({ currency: 'GBP' }) }],
+        },
+      ],
+    },
+  },
   projects: VIEWPORTS.flatMap((viewport) =>
     COLOR_SCHEMES.map((colorScheme) => ({
       name: `${viewport.width}-${colorScheme}`,

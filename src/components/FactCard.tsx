@@ -21,7 +21,7 @@ export function FactCard({ facts, notes }: { facts: Fact[]; notes: string }): Re
           <Text variant="small" color="textSecondary">
             Notes
           </Text>
-          <ExpandableText text={notes} />
+          <ExpandableText text={notes} variant="small" />
         </View>
       )}
     </Card>

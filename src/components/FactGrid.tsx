@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
 
 import { spacing } from '@/core/theme';
 
@@ -19,32 +19,37 @@ export interface Fact {
 /** Labelled values in as many aligned columns as the window width and text size allow. */
 export function FactGrid({ facts }: { facts: Fact[] }): ReactNode {
   const { width, fontScale } = useWindowDimensions();
+  const visibleFacts = facts.filter((fact) => fact.value);
+  const narrowFactCount = visibleFacts.filter((fact) => !fact.isFullWidth).length;
   const columnCount = Math.min(
     MAX_COLUMN_COUNT,
-    facts.filter((fact) => !fact.isFullWidth).length || 1,
     Math.floor(width / fontScale / WINDOW_WIDTH_PER_COLUMN) || 1,
   );
+  // A single row has nothing to align with, so its cells share the line by their own widths.
+  const narrowCellStyle: ViewStyle =
+    narrowFactCount <= MAX_COLUMN_COUNT
+      ? { flexGrow: 1 }
+      : { minWidth: `${Math.floor(100 / columnCount)}%` };
   return (
     <View style={styles.grid}>
-      {facts
-        .filter((fact) => fact.value)
-        .map(({ label, value, isFullWidth }) => (
-          <View
-            key={label}
-            accessible
-            style={[styles.cell, { minWidth: `${100 / (isFullWidth ? 1 : columnCount) - 0.01}%` }]}
-          >
-            <Text variant="small" color="textSecondary">
-              {label}
-            </Text>
-            <Text variant={isFullWidth ? 'body' : 'bodyStrong'}>{value}</Text>
-          </View>
-        ))}
+      {visibleFacts.map(({ label, value, isFullWidth }) => (
+        <View
+          key={label}
+          accessible
+          style={[styles.cell, isFullWidth ? styles.fullWidth : narrowCellStyle]}
+        >
+          <Text variant="small" color="textSecondary">
+            {label}
+          </Text>
+          <Text variant={isFullWidth ? 'body' : 'bodyStrong'}>{value}</Text>
+        </View>
+      ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md, marginRight: -spacing.sm },
+  fullWidth: { width: '100%' },
   cell: { maxWidth: '100%', paddingRight: spacing.sm },
 });

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { radii, sizes, spacing } from '@/core/theme';
@@ -25,7 +25,7 @@ interface SegmentedControlProps<Value> {
   onChange: (value: Value) => unknown;
 }
 
-/** Segments wrap onto a second line when large text does not fit on one. */
+/** Segments that do not fit on one line form two columns. */
 export function SegmentedControl<Value>({
   label,
   options,
@@ -33,6 +33,8 @@ export function SegmentedControl<Value>({
   onChange,
 }: SegmentedControlProps<Value>): ReactNode {
   const styles = useStyles();
+  const [hasWrapped, setHasWrapped] = useState(false);
+  const hasTwoColumns = options.length === 2 || hasWrapped;
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map((option) => {
@@ -44,7 +46,10 @@ export function SegmentedControl<Value>({
             label={option.label}
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={[styles.touchTarget, options.length === 2 && styles.half]}
+            style={[styles.touchTarget, hasTwoColumns && styles.half]}
+            onLayout={({ nativeEvent }) => {
+              if (nativeEvent.layout.y > 0) setHasWrapped(true);
+            }}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
               <Text variant="smallStrong" color={isSelected ? 'onPrimary' : 'text'} isCentered>

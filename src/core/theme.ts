@@ -22,7 +22,8 @@ const lightColors = {
   woodDeep: '#7A5238',
   backdrop: '#17141099',
   /** Keeps `onPhoto` text above 4.5:1 even over a white photo. */
-  photoScrim: '#0E0C0999',
+  photoScrim: '#140C049E',
+  photoScrimStrong: '#140C04D9',
   onPhoto: '#FFFFFF',
 };
 

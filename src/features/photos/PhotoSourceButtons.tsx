@@ -64,7 +64,7 @@ export function PhotoSourceButtons({ intake, isMainAction }: PhotoSourceButtonsP
 
 const useStyles = createThemedStyles((colors) => ({
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  button: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.xs },
+  button: { flexGrow: 1, flexShrink: 1 },
   mainButton: { flex: 1 },
   mainIconButton: { width: sizes.mainAction, height: 'auto' },
   progress: {

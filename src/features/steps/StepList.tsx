@@ -19,13 +19,20 @@ interface StepListProps {
   steps: StepWithPhotos[];
   header: ReactElement;
   footer: ReactElement;
+  onScrollOffsetChange?: (offset: number) => void;
 }
 
 /**
  * The numbered steps, reordered by drag. It scrolls the whole screen through `header` and `footer`,
  * because the library's nestable list does not work on the new architecture.
  */
-export function StepList({ workId, steps, header, footer }: StepListProps): ReactNode {
+export function StepList({
+  workId,
+  steps,
+  header,
+  footer,
+  onScrollOffsetChange,
+}: StepListProps): ReactNode {
   const write = useDatabaseWrite();
 
   function handleMove(fromIndex: number, toIndex: number): void {
@@ -43,6 +50,7 @@ export function StepList({ workId, steps, header, footer }: StepListProps): Reac
       onDragBegin={playDragHaptic}
       onPlaceholderIndexChange={playDragHaptic}
       onDragEnd={({ from, to }) => runUserAction(() => handleMove(from, to))}
+      onScrollOffsetChange={onScrollOffsetChange}
       containerStyle={styles.list}
       ListHeaderComponent={header}
       ListFooterComponent={footer}

@@ -26,6 +26,7 @@ export function WorkCover({ work }: { work: WorkDetail }): ReactNode {
     formatDimensions({ long: work.lengthMm, wide: work.widthMm, high: work.heightMm }),
   ]);
   const scrimColor = coverPhoto ? colors.photoScrim : colors.surfaceMuted;
+  const scrimEndColor = coverPhoto ? colors.photoScrimStrong : colors.surfaceMuted;
   const textColor = coverPhoto ? 'onPhoto' : 'text';
 
   return (
@@ -52,7 +53,7 @@ export function WorkCover({ work }: { work: WorkDetail }): ReactNode {
         />
       )}
       <LinearGradient colors={[toTransparent(scrimColor), scrimColor]} style={styles.scrimEdge} />
-      <View style={[styles.titles, { backgroundColor: scrimColor }]}>
+      <LinearGradient colors={[scrimColor, scrimEndColor]} style={styles.titles}>
         <Text
           role="heading"
           variant={title.length > LONG_TITLE_LENGTH ? 'heading' : 'title'}
@@ -65,7 +66,7 @@ export function WorkCover({ work }: { work: WorkDetail }): ReactNode {
             {subtitle}
           </Text>
         )}
-      </View>
+      </LinearGradient>
     </View>
   );
 }
@@ -73,6 +74,6 @@ export function WorkCover({ work }: { work: WorkDetail }): ReactNode {
 const styles = StyleSheet.create({
   cover: { justifyContent: 'flex-end' },
   image: { borderRadius: 0 },
-  scrimEdge: { height: spacing.xxxl, pointerEvents: 'none' },
+  scrimEdge: { height: spacing.xxxl + spacing.lg, pointerEvents: 'none' },
   titles: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md, pointerEvents: 'none' },
 });
