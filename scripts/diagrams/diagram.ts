@@ -1,6 +1,6 @@
+import type { Material } from './materials';
 import type { Solid } from '../drawing/solid';
 import type { Axis, Point, Vector } from '../drawing/vector';
-import type { Material } from './materials';
 
 interface Label {
   text: string;

@@ -1,14 +1,14 @@
 import { type ColorScheme, palettes } from '@/core/theme';
 import { DIAGRAM_FRAME, type DiagramLabel } from '@/features/knowledge/diagramLayout';
 
-import { createFaceColors } from '../drawing/color';
-import type { Grain } from '../drawing/grain';
-import { renderScene, type SceneLine, type ScenePart } from '../drawing/renderScene';
-import { getFaces, type Solid, translateSolid } from '../drawing/solid';
-import { addVectors, type Point, toPoint, type Vector } from '../drawing/vector';
-import { expandRectangle, getBounds } from '../drawing/projection';
 import type { Diagram, Part } from './diagram';
 import { getMaterialColors, INK_COLOR } from './materials';
+import { createFaceColors } from '../drawing/color';
+import type { Grain } from '../drawing/grain';
+import { expandRectangle, getBounds } from '../drawing/projection';
+import { renderScene, type SceneLine, type ScenePart } from '../drawing/renderScene';
+import { getVertices, type Solid, translateSolid } from '../drawing/solid';
+import { addVectors, type Point, toPoint, type Vector } from '../drawing/vector';
 
 const NO_EXPLOSION: Vector = [0, 0, 0];
 const OUTLINE_WIDTH = 1.3;
@@ -21,7 +21,7 @@ function explodeVertex(vertex: Vector, { explosion = NO_EXPLOSION }: Part): Vect
 
 function getGrain(solid: Solid, { grainAxis: axis, pithOffset }: Part): Grain | undefined {
   if (!axis) return undefined;
-  const vertices = solid.flatMap(getFaces).flatMap((face) => face.polygon);
+  const vertices = getVertices(solid);
   const { x, y, width, height } = getBounds(vertices.map((vertex) => toPoint(axis, vertex)));
   const flatSawnOffset: Point =
     width < height ? [-width / 2 - PITH_DISTANCE_MM, 0] : [0, -height / 2 - PITH_DISTANCE_MM];

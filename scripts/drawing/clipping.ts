@@ -30,11 +30,16 @@ export function flipPlane({ normal, offset }: Plane): Plane {
 /** Positive outside the half-space, and exactly 0 within `TOLERANCE` of its boundary. */
 function getDistance(vertex: Vector, { normal, offset }: Plane): number {
   const distance = getDotProduct(normal, vertex) - offset;
-  return Math.abs(distance) < TOLERANCE ? 0 : distance;
+  return -TOLERANCE < distance && distance < TOLERANCE ? 0 : distance;
 }
 
 export function isOnPlane(polygon: Polygon, plane: Plane): boolean {
   return polygon.every((vertex) => getDistance(vertex, plane) === 0);
+}
+
+/** Vertices on the boundary count as outside. */
+export function isOutsidePlane(vertices: Vector[], plane: Plane): boolean {
+  return vertices.every((vertex) => getDistance(vertex, plane) >= 0);
 }
 
 export function getEdges(polygon: Polygon): [Vector, Vector][] {
@@ -54,7 +59,7 @@ export function sweepPolygon(polygon: Polygon, direction: Vector): Region {
 /** Sutherland–Hodgman clipping. Returns no vertices if `polygon` is outside or only touches. */
 function clipToPlane(polygon: Polygon, plane: Plane): Polygon {
   if (polygon.every((vertex) => getDistance(vertex, plane) <= 0)) return polygon;
-  if (polygon.every((vertex) => getDistance(vertex, plane) >= 0)) return [];
+  if (isOutsidePlane(polygon, plane)) return [];
   const vertices = getEdges(polygon).flatMap(([start, end]) => {
     const startDistance = getDistance(start, plane);
     const endDistance = getDistance(end, plane);

@@ -2,12 +2,13 @@ import {
   clipToRegion,
   flipPlane,
   getEdges,
+  isOnPlane,
+  isOutsidePlane,
   type Plane,
   type Polygon,
   type Region,
   sweepPolygon,
   TOLERANCE,
-  isOnPlane,
 } from './clipping';
 import {
   addVectors,
@@ -94,6 +95,10 @@ export function getFaces(cell: Region): Face[] {
   });
 }
 
+export function getVertices(solid: Solid): Vector[] {
+  return solid.flatMap(getFaces).flatMap((face) => face.polygon);
+}
+
 function getArea({ plane, polygon }: Face): number {
   const crossProducts = getEdges(polygon).map(([start, end]) => getCrossProduct(start, end));
   return Math.abs(getDotProduct(plane.normal, crossProducts.reduce(addVectors))) / 2;
@@ -113,7 +118,12 @@ function removeEmptyCells(solid: Solid): Solid {
 }
 
 export function intersectSolids(a: Solid, b: Solid): Solid {
-  return removeEmptyCells(a.flatMap((cellA) => b.map((cellB) => [...cellA, ...cellB])));
+  return a.flatMap((cellA) => {
+    const vertices = getVertices([cellA]);
+    // A separating plane is much cheaper to find than an empty intersection.
+    const candidates = b.filter((cellB) => !cellB.some((plane) => isOutsidePlane(vertices, plane)));
+    return removeEmptyCells(candidates.map((cellB) => [...cellA, ...cellB]));
+  });
 }
 
 function subtractCell(cell: Region, cutter: Region): Solid {

@@ -27,7 +27,7 @@ export function createMortiseAndTenon(): Joint {
         labels: [
           { text: 'Tenon', target: [-20, 22, 54], leader: [48, -52] },
           { text: 'Cheek', target: [-22, 27.5, 26], leader: [-38, 88] },
-          { text: 'Shoulder', target: [0, 16, 62], leader: [72, -30] },
+          { text: 'Shoulder', target: [0, 16, 62], leader: [76, -22] },
         ],
       },
     ],
@@ -85,13 +85,13 @@ export function createHalfLap(): Joint {
         solid: subtractSolids(upperRail, createBox([-22, 22], [-22, 22], [0, 12])),
         material: 'lightWood',
         grainAxis: 'y',
-        explosion: [0, 0, 70],
+        explosion: [0, 0, 82],
         guides: [
           [22, 22, 12],
           [22, -22, 12],
           [-22, 22, 12],
         ],
-        labels: [{ text: 'Half thickness', target: [22, -8, 18], leader: [78, 48] }],
+        labels: [{ text: 'Half thickness', target: [22, -8, 18], leader: [82, 44] }],
       },
     ],
   };

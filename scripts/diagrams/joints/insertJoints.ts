@@ -66,7 +66,7 @@ export function createBiscuitJoint(): Joint {
         ]),
         labels: [
           { text: 'Slot', target: [0, 24, 10], leader: [62, -38] },
-          { text: 'Centre mark', target: [-16, 128, 20], leader: [-34, -56] },
+          { text: 'Centre mark', target: [-16, 128, 20], leader: [-22, -62] },
         ],
       },
       {

@@ -55,7 +55,7 @@ export function createOilFinishing(): Diagram {
         solid: createBox([0, 200], [0, 100], [0, 18]),
         material: 'lightWood',
         grainAxis: 'x',
-        labels: [{ text: 'Bare wood', target: [180, 50, 18], leader: [46, 58] }],
+        labels: [{ text: 'Bare wood', target: [180, 50, 18], leader: [40, 60] }],
       },
       {
         solid: strokes,

@@ -3,12 +3,12 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Icon } from '@/components/Icon';
 import { NumberMarker } from '@/components/NumberMarker';
 import { NotFoundScreen } from '@/components/screen/NotFoundScreen';
 import { Screen } from '@/components/screen/Screen';
 import { Text } from '@/components/Text';
-import { radii, spacing } from '@/core/theme';
+import { spacing } from '@/core/theme';
+import { Notice } from '@/features/backup/Notice';
 import { createThemedStyles } from '@/stores/theme';
 
 import { AddStepButton } from './AddStepButton';
@@ -23,21 +23,6 @@ function Section({ title, children }: PropsWithChildren<{ title: string }>): Rea
         {title}
       </Text>
       {children}
-    </View>
-  );
-}
-
-function SafetyNote({ text }: { text: string }): ReactNode {
-  const styles = useStyles();
-  return (
-    <View accessible style={styles.safetyNote}>
-      <Icon icon={TriangleAlert} color="warning" />
-      <View style={styles.rowText}>
-        <Text variant="smallStrong" color="warning">
-          Safety
-        </Text>
-        <Text variant="small">{text}</Text>
-      </View>
     </View>
   );
 }
@@ -73,12 +58,14 @@ export function EntryScreen(): ReactNode {
           </View>
         ))}
       </Section>
-      {entry.safety !== undefined && <SafetyNote text={entry.safety} />}
+      {entry.safety !== undefined && (
+        <Notice icon={TriangleAlert} title="Safety" message={entry.safety} />
+      )}
       <Section title="Steps">
         {entry.steps.map((text, index) => (
           <View key={text} accessible style={styles.step}>
             <NumberMarker number={index + 1} />
-            <Text style={styles.rowText}>{text}</Text>
+            <Text style={styles.stepText}>{text}</Text>
           </View>
         ))}
       </Section>
@@ -97,13 +84,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderBottomWidth: 1,
     borderColor: colors.border,
   },
-  safetyNote: {
-    flexDirection: 'row',
-    gap: spacing.md,
-    padding: spacing.md,
-    borderRadius: radii.control,
-    backgroundColor: colors.warningSoft,
-  },
   step: { flexDirection: 'row', gap: spacing.md, paddingBottom: spacing.xs },
-  rowText: { flex: 1, alignSelf: 'center' },
+  stepText: { flex: 1, alignSelf: 'center' },
 }));

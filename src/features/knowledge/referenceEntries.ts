@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
-import referenceContent from '../../../assets/reference/entries.json';
 import { DIAGRAM_ASSETS } from './diagramAssets.generated';
+import referenceContent from '../../../assets/reference/entries.json';
 
 const textSchema = z.string().min(1);
 
