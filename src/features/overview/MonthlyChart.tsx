@@ -7,11 +7,11 @@ import { spacing } from '@/core/theme';
 import { useFormatter } from '@/stores/formatter';
 import { createThemedStyles, useTheme } from '@/stores/theme';
 
-import type { MonthlyCount } from './monthlyCounts';
 import { createMonthFormatter } from './monthFormatter';
+import type { MonthlyCount } from './monthlyCounts';
 import { OverviewCard } from './OverviewCard';
 
-const MAX_BAR_HEIGHT = 80;
+const MAX_BAR_HEIGHT = 84;
 const BAR_TO_COLUMN_RATIO = 0.64;
 const BAR_RADIUS = 3;
 const TOP_LABEL_HEIGHT = 20;
@@ -23,26 +23,34 @@ const HORIZONTAL_INSET = 2 * (spacing.lg + spacing.lg + 1);
 const MAX_LABEL_SCALE = 1.15;
 
 function ChartLabel({ text, isStrong }: { text: string; isStrong?: boolean }): ReactNode {
+  const styles = useStyles();
   return (
     <Text
       variant={isStrong ? 'captionStrong' : 'caption'}
       color={isStrong ? 'text' : 'textSecondary'}
       isCentered
       maxFontSizeMultiplier={MAX_LABEL_SCALE}
+      style={styles.label}
     >
       {text}
     </Text>
   );
 }
 
-function Legend(): ReactNode {
+function LegendItem({
+  label,
+  series,
+}: {
+  label: string;
+  series: 'finished' | 'unfinished';
+}): ReactNode {
   const styles = useStyles();
   return (
-    <View aria-hidden style={styles.legend}>
-      <View style={[styles.swatch, styles.finished]} />
-      <ChartLabel text="Finished" />
-      <View style={[styles.swatch, styles.unfinished, styles.secondSwatch]} />
-      <ChartLabel text="Unfinished" />
+    <View style={styles.legendItem}>
+      <View style={[styles.swatch, styles[series]]} />
+      <Text variant="caption" color="textSecondary">
+        {label}
+      </Text>
     </View>
   );
 }
@@ -78,7 +86,15 @@ export function MonthlyChart({ monthlyCounts }: { monthlyCounts: MonthlyCount[] 
   );
 
   return (
-    <OverviewCard title="Works per month" accessory={<Legend />}>
+    <OverviewCard
+      title="Works per month"
+      accessory={
+        <View aria-hidden style={styles.legend}>
+          <LegendItem label="Finished" series="finished" />
+          <LegendItem label="Unfinished" series="unfinished" />
+        </View>
+      }
+    >
       <View accessible role="img" aria-label={describeCounts(monthlyCounts)}>
         <View importantForAccessibility="no-hide-descendants" style={styles.chart}>
           <BarChart
@@ -110,10 +126,11 @@ export function MonthlyChart({ monthlyCounts }: { monthlyCounts: MonthlyCount[] 
 
 const useStyles = createThemedStyles((colors) => ({
   chart: { pointerEvents: 'none' },
+  label: { letterSpacing: -0.8 },
   topLabel: { top: -TOP_LABEL_HEIGHT, height: TOP_LABEL_HEIGHT },
-  legend: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  legend: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  legendItem: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   swatch: { width: 10, height: 10, borderRadius: 2 },
-  secondSwatch: { marginLeft: spacing.xs },
   outline: { flex: 1, borderTopLeftRadius: BAR_RADIUS, borderTopRightRadius: BAR_RADIUS },
   finished: { backgroundColor: colors.primary },
   // Outlined, so that the two series differ in more than colour.

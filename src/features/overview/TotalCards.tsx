@@ -40,19 +40,20 @@ function TotalCard({ label, value, detail }: TotalCardProps): ReactNode {
 export function TotalCards({ overview }: { overview: Overview }): ReactNode {
   const { formatNumber } = useFormatter();
   const { workCount, currentYearWorkCount, totalHours } = overview;
-  const hasWorks = workCount > 0;
-  const averageHours = hasWorks ? roundHalfUp(totalHours / workCount, 1).toNumber() : 0;
   return (
     <View style={styles.cards}>
       <TotalCard
         label="Works"
         value={formatNumber(workCount)}
-        detail={hasWorks && `${formatNumber(currentYearWorkCount)} this year`}
+        detail={workCount > 0 && `${formatNumber(currentYearWorkCount)} this year`}
       />
       <TotalCard
         label="Hours"
         value={formatNumber(totalHours)}
-        detail={hasWorks && `${formatNumber(averageHours)} per work`}
+        detail={
+          workCount > 1 &&
+          `${formatNumber(roundHalfUp(totalHours / workCount, 1).toNumber())} per work`
+        }
       />
     </View>
   );
