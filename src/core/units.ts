@@ -64,3 +64,10 @@ export function areUnitsEqual(first: string, second: string): boolean {
   const toKey = (unit: string): string => normalizeSearchText(parseUnitInput(unit)) || 'piece';
   return first === second || toKey(first) === toKey(second);
 }
+
+/** Adds the amounts that are in `unit`, and skips the others. */
+export function sumAmounts(amounts: { amount: number; unit: string }[], unit: string): number {
+  return amounts
+    .filter((entry) => areUnitsEqual(entry.unit, unit))
+    .reduce((sum, { amount }) => sum + amount, 0);
+}

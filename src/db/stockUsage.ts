@@ -1,6 +1,6 @@
 import { desc, eq, sql } from 'drizzle-orm';
 
-import { areUnitsEqual } from '@/core/units';
+import { sumAmounts } from '@/core/units';
 
 import type { Database } from './database';
 import {
@@ -40,12 +40,13 @@ export function addUsedAmounts<Item extends StockItem>(
     WHERE ${column} IS NOT NULL
     GROUP BY ${column}, ${materialUses.unit}
   `);
-  const itemsById = new Map(items.map((item) => [item.id, { ...item, usedAmount: 0 }]));
-  for (const { itemId, unit, amount } of totals) {
-    const item = itemsById.get(itemId);
-    if (item && areUnitsEqual(unit, item.unit)) item.usedAmount += amount;
-  }
-  return [...itemsById.values()];
+  const totalsByItemId = new Map<string, typeof totals>();
+  for (const total of totals)
+    totalsByItemId.set(total.itemId, [...(totalsByItemId.get(total.itemId) ?? []), total]);
+  return items.map((item) => ({
+    ...item,
+    usedAmount: sumAmounts(totalsByItemId.get(item.id) ?? [], item.unit),
+  }));
 }
 
 /** Lists the uses of one item with their works, newest first. */

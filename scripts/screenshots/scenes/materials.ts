@@ -25,6 +25,8 @@ test('stock', async ({ page }) => {
   await pressControl(page, 'Back');
   await pressControl(page, 'Hardware', 'radio');
   await captureScreen(page, 'hardware-list');
+  await pressControl(page, /^Low stock/, 'radio');
+  await captureScreen(page, 'hardware-low-stock');
   await pressControl(page, /^PVA wood glue/);
   await captureScreen(page, 'hardware-detail');
   await pressControl(page, 'Edit hardware');
@@ -68,7 +70,7 @@ test('materials of a work', async ({ page }) => {
   await pressControl(page, 'Add material');
   await pressControl(page, 'Save');
   await captureScreen(page, 'material-use-editor-error');
-  await pressControl(page, /^From your stock:/);
+  await pressControl(page, /^Timber or hardware:/);
   await captureScreen(page, 'material-picker');
   await enterText(page, 'Search your stock', 'walnut');
   await captureScreen(page, 'material-picker-search');

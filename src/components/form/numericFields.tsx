@@ -70,9 +70,7 @@ export function HoursField<Values extends FieldValues>(
 }
 
 /** The form value is a number of millimetres, typed and shown in the user's unit system. */
-export function LengthField<Values extends FieldValues>(
-  props: NumericFieldProps<Values>,
-): ReactNode {
+function LengthField<Values extends FieldValues>(props: NumericFieldProps<Values>): ReactNode {
   const { decimalSeparator, unitSystem, formatLength } = useFormatter();
   const parseText = (text: string): number | null =>
     parseLengthInput(text, unitSystem, decimalSeparator);

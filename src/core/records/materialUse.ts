@@ -27,5 +27,5 @@ export const EMPTY_MATERIAL_USE_FIELDS: MaterialUseFields = {
   hardwareId: null,
   freeText: null,
   amount: 1,
-  unit: '',
+  unit: 'piece',
 };

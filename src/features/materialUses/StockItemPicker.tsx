@@ -12,11 +12,17 @@ import { sizes, spacing } from '@/core/theme';
 import { formatAmount } from '@/core/units';
 import type { StockItem, WithUsedAmount } from '@/db/stockUsage';
 import { STOCK_TYPE_LABELS, type StockType } from '@/features/materials/materialLabels';
-import { describeItem, formatUsage, getItemName, isTimber } from '@/features/materials/stockItem';
+import {
+  describeItem,
+  formatUsage,
+  getItemName,
+  getItemSearchText,
+  isTimber,
+} from '@/features/materials/stockItem';
 import { MaterialThumbnail } from '@/features/materials/thumbnail/MaterialThumbnail';
 import { useFormatter } from '@/stores/formatter';
 
-const LABEL = 'From your stock';
+const LABEL = 'Timber or hardware';
 const TYPE_OPTIONS = toOptions({ all: 'All', ...STOCK_TYPE_LABELS });
 
 type PickerItem = WithUsedAmount<StockItem>;
@@ -27,7 +33,7 @@ interface StockItemPickerProps {
   selectedItem: PickerItem | null;
   /** Receives null when the choice is cleared. */
   onSelectItem: (item: StockItem | null) => void;
-  /** Receives the search text, if the user chooses it in place of an item. */
+  /** Receives a search text that matches no item, if the user chooses it. */
   onSelectText: (text: string) => void;
 }
 
@@ -46,12 +52,7 @@ export function StockItemPicker({
     [timbers, hardware],
   );
   const getSearchText = useCallback(
-    (item: PickerItem) =>
-      joinDetails([
-        getItemName(item),
-        describeItem(item, formatter),
-        isTimber(item) && item.source,
-      ]),
+    (item: PickerItem) => `${getItemSearchText(item)} ${describeItem(item, formatter)}`,
     [formatter],
   );
 
@@ -60,7 +61,8 @@ export function StockItemPicker({
       formatAmount(item.quantity, item.unit, formatter),
       formatUsage(item, formatter),
     ]);
-    return `${describeItem(item, formatter)}\n${amounts}`.trim();
+    if (!isTimber(item)) return amounts;
+    return [describeItem(item, formatter), item.storage, amounts].filter(Boolean).join('\n');
   }
 
   function getRow(item: PickerItem): Omit<ListRowProps, 'onPress'> {
@@ -72,7 +74,7 @@ export function StockItemPicker({
     };
   }
 
-  function renderHeader(query: string): ReactElement {
+  function renderHeader(query: string, matchCount: number): ReactElement {
     return (
       <>
         <View style={styles.types}>
@@ -83,7 +85,7 @@ export function StockItemPicker({
             onChange={setStockType}
           />
         </View>
-        {query !== '' && (
+        {query !== '' && matchCount === 0 && (
           <ListRow
             label={`Use “${query}”`}
             detail="Not from your stock"
@@ -100,7 +102,7 @@ export function StockItemPicker({
       <SelectBox
         label={LABEL}
         valueText={selectedItem && getItemName(selectedItem)}
-        placeholder="Choose timber or hardware"
+        placeholder="Choose from your stock"
         onPress={modal.open}
         onClear={() => onSelectItem(null)}
       />

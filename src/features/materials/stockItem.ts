@@ -27,11 +27,18 @@ export function formatItemSubtitle(item: StockItem, formatter: Formatter): strin
     : HARDWARE_CATEGORY_LABELS[item.category];
 }
 
-/** Distinguishes items with the same name: "Offcut · 25 × 150 × 400 mm · Rack 1". */
+/** The subtitle, for a row without a badge: "Offcut · 25 × 150 × 400 mm". */
 export function describeItem(item: StockItem, formatter: Formatter): string {
-  const subtitle = formatItemSubtitle(item, formatter);
-  if (!isTimber(item)) return subtitle;
-  return joinDetails([item.kind === 'offcut' && TIMBER_KIND_LABELS.offcut, subtitle, item.storage]);
+  return joinDetails([
+    isTimber(item) && item.kind === 'offcut' && TIMBER_KIND_LABELS.offcut,
+    formatItemSubtitle(item, formatter),
+  ]);
+}
+
+export function getItemSearchText(item: StockItem): string {
+  return isTimber(item)
+    ? `${item.species} ${item.source} ${item.storage}`
+    : `${item.name} ${HARDWARE_CATEGORY_LABELS[item.category]}`;
 }
 
 /** "1.5 of 2 used", or null while nothing is used. */

@@ -6,7 +6,7 @@ import { createFakeServices } from '../../fakes/createFakeServices';
 import { enterText, getControlNames, pressControl } from '../../support/actions';
 import { readRows, recordStatements } from '../../support/database';
 import { insertHardware, insertMaterialUse, insertTimber, insertWork } from '../../support/records';
-import { renderApp } from '../../support/renderApp';
+import { renderApp, restartApp, setAppState } from '../../support/renderApp';
 
 let services;
 let database;
@@ -25,7 +25,7 @@ async function openSection() {
 
 async function openPicker() {
   await pressControl('Add material');
-  await pressControl(/^From your stock:/);
+  await pressControl(/^Timber or hardware:/);
 }
 
 describe('the Materials section', () => {
@@ -91,7 +91,7 @@ describe('the editor', () => {
     const hardwareId = insertHardware(database, { name: 'Tung oil', unit: 'ml' }).id;
     await openSection();
     await pressControl(/^Walnut/);
-    await pressControl(/^From your stock:/);
+    await pressControl(/^Timber or hardware:/);
     await pressControl(/^Tung oil/, 'radio');
     await pressControl('Save');
     expect(readRows(database, materialUses)).toMatchObject([
@@ -104,7 +104,7 @@ describe('the editor', () => {
     const timberId = insertTimber(database).id;
     await openSection();
     await pressControl(/^Felt/);
-    await pressControl(/^From your stock:/);
+    await pressControl(/^Timber or hardware:/);
     await pressControl(/^Walnut/, 'radio');
     await pressControl('Save');
     expect(readRows(database, materialUses)).toMatchObject([{ timberId, freeText: null }]);
@@ -123,10 +123,31 @@ describe('the editor', () => {
     insertTimber(database, { species: 'Oak' });
     await openSection();
     await pressControl(/^Walnut/);
-    await pressControl(/^From your stock:/);
+    await pressControl(/^Timber or hardware:/);
     await pressControl(/^Oak/, 'radio');
     await pressControl('Close');
     expect(screen.getByText('Discard changes?')).toBeVisible();
+  });
+
+  test('clearing the picked timber allows free text in its place', async () => {
+    insertMaterialUse(database, { workId, timberId: insertTimber(database).id });
+    await openSection();
+    await pressControl(/^Walnut/);
+    await pressControl('Clear timber or hardware');
+    await enterText('Or something else', 'Felt');
+    await pressControl('Save');
+    expect(readRows(database, materialUses)).toMatchObject([{ timberId: null, freeText: 'Felt' }]);
+  });
+
+  test('a picked timber is recovered after the system ends the app', async () => {
+    const timberId = insertTimber(database, { unit: 'm3' }).id;
+    await openSection();
+    await openPicker();
+    await pressControl(/^Walnut/, 'radio');
+    await setAppState('background');
+    await restartApp(services);
+    await pressControl('Save');
+    expect(readRows(database, materialUses)).toMatchObject([{ workId, timberId, unit: 'm3' }]);
   });
 
   test('Delete removes the use', async () => {
@@ -147,7 +168,7 @@ describe('the picker', () => {
     await openPicker();
     await enterText('Search your stock', query);
     expect(getControlNames(/^Walnut/, 'radio')).toEqual([
-      'Walnut · 50 × 200 × 1800\u00a0mm · Loft\n1 piece',
+      'Walnut · 50 × 200 × 1800\u00a0mm\nLoft\n1 piece',
     ]);
   });
 
@@ -160,7 +181,7 @@ describe('the picker', () => {
     expect(getControlNames(/ · /, 'radio')).toEqual([expect.stringMatching(/^Brass screw/)]);
   });
 
-  test('the search text can be used as free text', async () => {
+  test('an unmatched search text can be used as free text', async () => {
     insertTimber(database);
     await openSection();
     await openPicker();

@@ -12,7 +12,7 @@ import { ListRow } from '@/components/ListRow';
 import { Screen } from '@/components/screen/Screen';
 import { Text } from '@/components/Text';
 import { sizes, spacing } from '@/core/theme';
-import { areUnitsEqual, formatAmount } from '@/core/units';
+import { formatAmount, sumAmounts } from '@/core/units';
 import type { StockItem, StockItemUse } from '@/db/stockUsage';
 import { PhotoImage } from '@/features/photos/PhotoImage';
 import { useFormatter } from '@/stores/formatter';
@@ -37,9 +37,7 @@ export function StockItemDetail({
   editorHref,
 }: StockItemDetailProps): ReactNode {
   const formatter = useFormatter();
-  const usedAmount = uses
-    .filter((use) => areUnitsEqual(use.unit, item.unit))
-    .reduce((sum, use) => sum + use.amount, 0);
+  const usedAmount = sumAmounts(uses, item.unit);
   return (
     <Screen
       kind="detail"

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '@/components/Badge';
-import { Card } from '@/components/Card';
-import { FactGrid, type Fact } from '@/components/FactGrid';
+import { FactCard } from '@/components/FactCard';
+import type { Fact } from '@/components/FactGrid';
 import { Text } from '@/components/Text';
 import { getLineTotal } from '@/core/money';
 import { spacing } from '@/core/theme';
@@ -12,21 +12,24 @@ import type { StockItem } from '@/db/stockUsage';
 import { useFormatter } from '@/stores/formatter';
 
 import { getStockBadge } from '../stockBadge';
-import { formatItemSubtitle, getItemName, isTimber } from '../stockItem';
+import { formatItemSubtitle, getItemName } from '../stockItem';
 import { MaterialThumbnail } from '../thumbnail/MaterialThumbnail';
+
+const LONG_NAME_LENGTH = 40;
 
 /** An item's picture, name and figures. `facts` follow those that every item has. */
 export function StockSummary({ item, facts }: { item: StockItem; facts: Fact[] }): ReactNode {
   const formatter = useFormatter();
+  const name = getItemName(item);
   const badge = getStockBadge(item);
   const subtitle = formatItemSubtitle(item, formatter);
   const total = getLineTotal(item);
   return (
     <>
-      <MaterialThumbnail item={item} size={isTimber(item) ? 176 : 112} />
+      <MaterialThumbnail item={item} size={160} />
       <View>
-        <Text role="heading" variant="title">
-          {getItemName(item)}
+        <Text role="heading" variant={name.length > LONG_NAME_LENGTH ? 'heading' : 'title'}>
+          {name}
         </Text>
         <View style={styles.subtitle}>
           {subtitle !== '' && (
@@ -37,20 +40,18 @@ export function StockSummary({ item, facts }: { item: StockItem; facts: Fact[] }
           {badge && <Badge {...badge} />}
         </View>
       </View>
-      <Card style={styles.card}>
-        <FactGrid
-          facts={[
-            { label: 'Quantity', value: formatAmount(item.quantity, item.unit, formatter) },
-            {
-              label: 'Unit price',
-              value: item.unitPrice && formatter.formatUnitPrice(item.unitPrice),
-            },
-            { label: 'Total', value: total && formatter.formatMoney(total) },
-            ...facts,
-            { label: 'Notes', value: item.notes.trim(), isFullWidth: true },
-          ]}
-        />
-      </Card>
+      <FactCard
+        notes={item.notes}
+        facts={[
+          { label: 'Quantity', value: formatAmount(item.quantity, item.unit, formatter) },
+          {
+            label: 'Unit price',
+            value: item.unitPrice && formatter.formatUnitPrice(item.unitPrice),
+          },
+          { label: 'Total', value: total && formatter.formatMoney(total) },
+          ...facts,
+        ]}
+      />
     </>
   );
 }
@@ -64,5 +65,4 @@ const styles = StyleSheet.create({
     marginTop: spacing.xs,
   },
   subtitleText: { flexShrink: 1 },
-  card: { paddingVertical: spacing.md },
 });

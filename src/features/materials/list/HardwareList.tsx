@@ -5,7 +5,6 @@ import { EmptyState } from '@/components/EmptyState';
 import { showOptionMenu } from '@/components/overlay/showOptionMenu';
 import { toOptions } from '@/components/SegmentedControl';
 import { listHardware } from '@/db/hardware';
-import type { Hardware } from '@/db/schema';
 
 import { HARDWARE_DRAWING } from '../materialDrawings';
 import { HARDWARE_CATEGORY_LABELS } from '../materialLabels';
@@ -19,10 +18,6 @@ const CATEGORY_OPTIONS = [
   ...toOptions(HARDWARE_CATEGORY_LABELS),
 ];
 const setFilters = useHardwareFilters.setState;
-
-function getSearchText({ name, category }: Hardware): string {
-  return `${name} ${HARDWARE_CATEGORY_LABELS[category]}`;
-}
 
 export function HardwareList(): ReactNode {
   const items = useStockItems(listHardware);
@@ -45,7 +40,7 @@ export function HardwareList(): ReactNode {
       <EmptyState
         drawing={HARDWARE_DRAWING}
         title="No hardware yet"
-        message="Add screws, glue, finishes and abrasives, and see what is running low."
+        message="Add your screws, glue and finishes to see what is running low."
       />
     );
   }
@@ -54,13 +49,13 @@ export function HardwareList(): ReactNode {
       items={filteredItems}
       filters={filters}
       searchLabel="Search hardware"
-      getSearchText={getSearchText}
       onQueryChange={(query) => setFilters({ query })}
       onClearFilters={clearHardwareFilters}
       filterChips={
         <>
           <Chip
             kind="menu"
+            filterName="Category"
             label={category ? HARDWARE_CATEGORY_LABELS[category] : 'Category'}
             isSelected={category !== undefined}
             onPress={openCategoryMenu}

@@ -37,7 +37,7 @@ export function StockCard({ item }: { item: WithUsedAmount<StockItem> }): ReactN
       onPress={() => router.navigate(getItemHref(item))}
       style={styles.card}
     >
-      <MaterialThumbnail item={item} size={isTimber(item) ? 80 : 60} />
+      <MaterialThumbnail item={item} size={76} />
       <View style={styles.content}>
         <View style={styles.line}>
           <Text variant="heading" numberOfLines={2} style={styles.text}>
@@ -78,15 +78,16 @@ export function StockCard({ item }: { item: WithUsedAmount<StockItem> }): ReactN
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', gap: spacing.sm, padding: spacing.sm },
-  content: { flex: 1, justifyContent: 'center', padding: spacing.xs },
+  content: { flex: 1, justifyContent: 'center', gap: 2, padding: spacing.xs },
   line: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: spacing.sm,
+    rowGap: 2,
   },
   storage: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  amounts: { marginTop: spacing.xs },
+  amounts: { marginTop: 2 },
   text: { flexShrink: 1 },
 });

@@ -9,17 +9,16 @@ import { useSearch } from '@/components/useSearch';
 import { spacing } from '@/core/theme';
 import type { StockItem, WithUsedAmount } from '@/db/stockUsage';
 
+import { getItemSearchText } from '../stockItem';
 import { StockCard } from './StockCard';
 
-interface StockListProps<Item> {
+interface StockListProps {
   /** The items that match the filter chips. */
-  items: Item[];
+  items: WithUsedAmount<StockItem>[];
   filterChips: ReactNode;
   /** The list scrolls to its top when any of these values changes. */
   filters: { query: string };
   searchLabel: string;
-  /** Must keep its identity between renders. */
-  getSearchText: (item: Item) => string;
   onQueryChange: (query: string) => void;
   onClearFilters: () => void;
 }
@@ -29,16 +28,15 @@ function renderItem({ item }: { item: WithUsedAmount<StockItem> }): ReactElement
 }
 
 /** A search field and filter chips above the matching cards. */
-export function StockList<Item extends WithUsedAmount<StockItem>>({
+export function StockList({
   items,
   filterChips,
   filters,
   searchLabel,
-  getSearchText,
   onQueryChange,
   onClearFilters,
-}: StockListProps<Item>): ReactNode {
-  const visibleItems = useSearch(items, getSearchText, filters.query);
+}: StockListProps): ReactNode {
+  const visibleItems = useSearch(items, getItemSearchText, filters.query);
   return (
     <>
       <View style={styles.filters}>

@@ -4,7 +4,6 @@ import { Chip } from '@/components/Chip';
 import { EmptyState } from '@/components/EmptyState';
 import { showOptionMenu } from '@/components/overlay/showOptionMenu';
 import { toOptions } from '@/components/SegmentedControl';
-import type { Timber } from '@/db/schema';
 import { listTimbers } from '@/db/timbers';
 
 import { getDistinctTexts } from '../distinctTexts';
@@ -16,10 +15,6 @@ import { StockList } from './StockList';
 
 const KIND_OPTIONS = [{ value: undefined, label: 'All' }, ...toOptions(TIMBER_KIND_LABELS)];
 const setFilters = useTimberFilters.setState;
-
-function getSearchText({ species, source, storage }: Timber): string {
-  return `${species} ${source} ${storage}`;
-}
 
 export function TimberList(): ReactNode {
   const timbers = useStockItems(listTimbers);
@@ -57,13 +52,13 @@ export function TimberList(): ReactNode {
       items={filteredTimbers}
       filters={filters}
       searchLabel="Search timber"
-      getSearchText={getSearchText}
       onQueryChange={(query) => setFilters({ query })}
       onClearFilters={clearTimberFilters}
       filterChips={
         <>
           <Chip
             kind="menu"
+            filterName="Species"
             label={species ?? 'Species'}
             isSelected={species !== undefined}
             onPress={openSpeciesMenu}
