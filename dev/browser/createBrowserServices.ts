@@ -1,18 +1,18 @@
 import type { Services } from '@/services/services';
 
-import { loadSampleWorkshop } from '../sample/loadSampleWorkshop';
 import { openBrowserDatabase } from './browserDatabase';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { createBrowserFileExchange } from './browserFileExchange';
 import { createBrowserPhotoPicker } from './browserPhotoPicker';
 import { openBrowserPhotoStore } from './browserPhotoStore';
 import { createBrowserScheduler } from './browserScheduler';
+import { loadSampleWorkshop } from '../sample/loadSampleWorkshop';
 
 export async function createBrowserServices(): Promise<Services> {
   const parameters = new URLSearchParams(window.location.search);
   const database = await openBrowserDatabase();
   const photoStore = await openBrowserPhotoStore();
-  if (parameters.has('sample')) await loadSampleWorkshop(database);
+  if (parameters.has('sample')) await loadSampleWorkshop(database, photoStore);
   return {
     database,
     photoStore,

@@ -7,10 +7,9 @@ import { earlierWorks } from './earlierWorks';
 import { recentWorks } from './recentWorks';
 import { getPastDate, getPastInstant } from './relativeDates';
 import { sampleHardware, sampleTimbers } from './sampleMaterials';
+import { SAMPLE_PHOTO_SIZE } from './samplePhotoSize';
 import { sampleTools, sampleWorkshopNotes } from './sampleTools';
 import type { SampleMaterialUse, SampleWork } from './sampleWork';
-
-const PHOTO_SIZE = { width: 1200, height: 900 };
 
 interface SampleContext {
   database: Database;
@@ -26,7 +25,12 @@ function insertPhotos(
   photoNames: string[] = [],
 ): void {
   for (const [order, name] of photoNames.entries()) {
-    const fields = { ...owner, ...PHOTO_SIZE, order, fileUri: toPhotoFileUri(`${name}.jpg`) };
+    const fields = {
+      ...owner,
+      ...SAMPLE_PHOTO_SIZE,
+      order,
+      fileUri: toPhotoFileUri(`${name}.jpg`),
+    };
     saveRecord(database, schema.photos, getId(name), fields, getPastInstant(daysAgo));
   }
 }

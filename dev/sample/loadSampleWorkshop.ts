@@ -1,17 +1,25 @@
+import { toPhotoFileUri } from '@/core/records/photo';
+import { countRecords } from '@/db/archive';
 import type { Database } from '@/db/database';
-import * as schema from '@/db/schema';
+import type { PhotoStore } from '@/services/photoStore';
 import { commitWrite } from '@/stores/database';
+import { Asset } from 'expo-asset';
 
 import { insertSampleRecords } from './insertSampleRecords';
 
-function hasRecords(database: Database): boolean {
-  return Object.values(schema).some(
-    (table) => database.select().from(table).limit(1).all().length > 0,
-  );
-}
+const photoAssets = require.context('./photos', false, /\.jpg$/);
 
 /** Does nothing unless every table is empty. */
-export async function loadSampleWorkshop(database: Database): Promise<void> {
-  if (hasRecords(database)) return;
+export async function loadSampleWorkshop(
+  database: Database,
+  photoStore: PhotoStore,
+): Promise<void> {
+  if (Object.values(countRecords(database)).some((rowCount) => rowCount > 0)) return;
+  await Promise.all(
+    photoAssets.keys().map((assetPath) => {
+      const { uri } = Asset.fromModule(photoAssets(assetPath));
+      return photoStore.saveFile(uri, toPhotoFileUri(assetPath.replace('./', '')));
+    }),
+  );
   commitWrite(database, insertSampleRecords);
 }

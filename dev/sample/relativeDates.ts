@@ -1,7 +1,6 @@
+import { toCalendarDate, type CalendarDate, type Instant } from '@/core/dates';
 import { set } from 'date-fns/set';
 import { subDays } from 'date-fns/subDays';
-
-import { toCalendarDate, type CalendarDate, type Instant } from '@/core/dates';
 
 export function getPastDate(daysAgo: number): CalendarDate {
   return toCalendarDate(subDays(new Date(), daysAgo));

@@ -1,0 +1,1 @@
+export const SAMPLE_PHOTO_SIZE = { width: 1200, height: 900 };
