@@ -24,7 +24,7 @@ function describeReminder(
     return {
       icon: BellOff,
       title: 'No reminder',
-      detail: 'Set an interval to be reminded when it’s due.',
+      detail: 'Set an interval to get one.',
     };
   }
   if (permission?.isAllowed === false) {

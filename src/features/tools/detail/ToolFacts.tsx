@@ -1,15 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { Card } from '@/components/Card';
-import { ExpandableText } from '@/components/ExpandableText';
-import { FactGrid } from '@/components/FactGrid';
-import { Text } from '@/components/Text';
-import { spacing } from '@/core/theme';
+import { FactCard } from '@/components/FactCard';
 import type { Tool } from '@/db/schema';
 import { useFormatter } from '@/stores/formatter';
 
-/** The purchase information and notes. Renders nothing if the tool has neither. */
 export function ToolFacts({ tool }: { tool: Tool }): ReactNode {
   const { formatDate, formatMoney } = useFormatter();
   const { purchaseDate, purchasePrice, seller, notes } = tool;
@@ -18,23 +12,5 @@ export function ToolFacts({ tool }: { tool: Tool }): ReactNode {
     { label: 'Price', value: purchasePrice && formatMoney(purchasePrice) },
     { label: 'Seller', value: seller, isFullWidth: true },
   ];
-  const hasFacts = facts.some((fact) => fact.value);
-  const hasNotes = notes.trim() !== '';
-  if (!hasFacts && !hasNotes) return null;
-
-  return (
-    <Card style={styles.card}>
-      {hasFacts && <FactGrid facts={facts} />}
-      {hasNotes && (
-        <View>
-          <Text variant="small" color="textSecondary">
-            Notes
-          </Text>
-          <ExpandableText text={notes} />
-        </View>
-      )}
-    </Card>
-  );
+  return <FactCard facts={facts} notes={notes} />;
 }
-
-const styles = StyleSheet.create({ card: { gap: spacing.md } });

@@ -26,16 +26,15 @@ export function ToolCard({ tool, today }: { tool: ToolSummary; today: CalendarDa
   const { name, brandModel, lastMaintained } = tool;
   const status = getDueStatus(tool, today, formatter);
   const isMaintainedToday = lastMaintained === today;
-  const scheduleText = joinDetails(
-    status
-      ? [`Due ${status.dateText}`, status.relativeText]
-      : ['No interval set', lastMaintained && `Maintained ${formatter.formatDate(lastMaintained)}`],
-  );
+  const scheduleText = status && joinDetails([`Due ${status.dateText}`, status.relativeText]);
+  const unscheduledText = lastMaintained
+    ? `Maintained ${formatter.formatDate(lastMaintained)}`
+    : 'No interval set';
 
   return (
     <View>
       <TouchableCard
-        label={joinDetails([name, brandModel, scheduleText])}
+        label={joinDetails([name, brandModel, scheduleText ?? unscheduledText])}
         onPress={() => router.navigate(getToolHref(tool.id))}
         style={styles.card}
       >
@@ -53,7 +52,7 @@ export function ToolCard({ tool, today }: { tool: ToolSummary; today: CalendarDa
           <DueProgress status={status} />
         ) : (
           <Text variant="small" color="textSecondary">
-            {scheduleText}
+            {unscheduledText}
           </Text>
         )}
       </TouchableCard>

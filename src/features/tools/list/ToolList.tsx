@@ -44,7 +44,7 @@ export function ToolList({ tools, query, onClearQuery }: ToolListProps): ReactNo
       <EmptyState
         drawing={HAND_PLANE_DRAWING}
         title="No tools yet"
-        message="Add a tool, say how often it needs care, and get a reminder on the morning it’s due."
+        message="Add a tool, and get a reminder on the morning it’s due for maintenance."
       />
     );
   }
