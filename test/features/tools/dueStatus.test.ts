@@ -1,0 +1,35 @@
+import { createFormatter } from '@/core/formatter';
+import { getDueStatus } from '@/features/tools/dueStatus';
+
+import { CREATED_AT } from '../../support/records';
+
+const formatter = createFormatter({
+  locale: 'en-GB',
+  decimalSeparator: '.',
+  currency: 'GBP',
+  unitSystem: 'metric',
+});
+
+test.each([
+  [8, '2024-05-31', 'In 9 days', 'later', 0],
+  [8, '2024-06-05', 'In 4 days', 'later', 0.5],
+  [8, '2024-06-08', 'Tomorrow', 'soon', 0.875],
+  [8, '2024-06-09', 'Today', 'soon', 1],
+  [8, '2024-06-10', '1 day overdue', 'overdue', 1],
+  [80, '2024-08-10', 'In 10 days', 'later', 0.875],
+])(
+  '%i days from 2024-06-01 reads on %s as "%s" (%s)',
+  (intervalDays, today, relativeText, urgency, elapsedFraction) => {
+    const tool = {
+      intervalDays,
+      lastMaintained: '2024-06-01',
+      purchaseDate: null,
+      createdAt: CREATED_AT,
+    };
+    expect(getDueStatus(tool, today, formatter)).toMatchObject({
+      relativeText,
+      urgency,
+      elapsedFraction,
+    });
+  },
+);

@@ -1,0 +1,121 @@
+import { screen } from 'expo-router/testing-library';
+
+import { tools } from '@/db/schema';
+
+import { createServicesWithFixedClock, renderToolDetail } from './toolFixtures';
+import { allowLoggedErrors, enterText, pickDate, pressControl } from '../../support/actions';
+import { failWrites, readRows } from '../../support/database';
+import { insertTool } from '../../support/records';
+import { renderApp } from '../../support/renderApp';
+
+let services;
+
+beforeEach(async () => {
+  services = await createServicesWithFixedClock();
+});
+
+const readTools = () => readRows(services.database, tools);
+
+describe('new tool', () => {
+  beforeEach(async () => {
+    await renderApp(services, '/tool-editor');
+    await enterText('Name', ' Bandsaw ');
+  });
+
+  test('Save stores every field and opens the detail', async () => {
+    await enterText('Brand or model', '14 inch');
+    await enterText('Maintenance interval', '45');
+    await pickDate('Last maintained', '2024-06-10');
+    await pickDate('Purchase date', '2023-03-04');
+    await enterText('Purchase price', '1.250,50');
+    await enterText('Seller', 'County Machinery');
+    await enterText('Notes', 'Takes 2560 mm blades.');
+    await pressControl('Save');
+
+    expect(readTools()).toMatchObject([
+      {
+        name: 'Bandsaw',
+        brandModel: '14 inch',
+        intervalDays: 45,
+        lastMaintained: '2024-06-10',
+        purchaseDate: '2023-03-04',
+        purchasePrice: '1250.5',
+        seller: 'County Machinery',
+        notes: 'Takes 2560 mm blades.',
+      },
+    ]);
+    expect(screen.getByRole('heading', { name: 'Bandsaw' })).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['Name', ' ', 'Give this tool a name.'],
+    ['Maintenance interval', '1.5', 'Enter a whole number of days from 1 to 3650.'],
+    ['Maintenance interval', 'monthly', 'Enter a whole number of days from 1 to 3650.'],
+  ])('%s "%s" blocks Save with its error', async (label, text, expectedMessage) => {
+    await enterText(label, text);
+    await pressControl('Save');
+    expect(screen.getByRole('alert')).toHaveTextContent(expectedMessage);
+    expect(readTools()).toEqual([]);
+  });
+
+  test('a future lastMaintained blocks Save', async () => {
+    await pickDate('Last maintained', '2024-06-11');
+    await pressControl('Save');
+    expect(screen.getByRole('alert')).toHaveTextContent(/in the future/);
+    expect(readTools()).toEqual([]);
+  });
+
+  test('a preset replaces an invalid interval and clears its error', async () => {
+    await enterText('Maintenance interval', '0');
+    await pressControl('90', 'radio');
+    expect(screen.getByLabelText('Maintenance interval')).toHaveDisplayValue('90');
+    expect(screen.queryByRole('alert')).toBeNull();
+  });
+
+  test('pressing the selected preset clears the interval', async () => {
+    await pressControl('30', 'radio');
+    await pressControl('30', 'radio');
+    expect(screen.getByLabelText('Maintenance interval')).toHaveDisplayValue('');
+  });
+
+  test('the hint gives the next date, and says when purchaseDate is its start', async () => {
+    await pressControl('7', 'radio');
+    await pickDate('Purchase date', '2024-01-01');
+    expect(
+      screen.getByText('Next due on 8 Jan 2024, counted from the purchase date.'),
+    ).toBeOnTheScreen();
+  });
+
+  test('a failed insert keeps the input and schedules nothing', async () => {
+    allowLoggedErrors();
+    failWrites(services.database, 'INSERT', tools);
+    await pressControl('30', 'radio');
+    await pressControl('Save');
+    expect(screen.getByLabelText('Maintenance interval')).toHaveDisplayValue('30');
+    expect(services.scheduler.scheduleReminder).not.toHaveBeenCalled();
+  });
+});
+
+test('an earlier seller is offered as a suggestion', async () => {
+  insertTool(services.database, { seller: 'Bench & Blade' });
+  await renderApp(services, '/tool-editor');
+  await pressControl('Bench & Blade');
+  expect(screen.getByLabelText('Seller')).toHaveDisplayValue('Bench & Blade');
+});
+
+test('Save without an edit leaves the row unchanged', async () => {
+  const tool = await renderToolDetail(services, { purchasePrice: '165.50' });
+  await pressControl('Edit tool');
+  await pressControl('Save');
+  expect(readTools()).toEqual([tool]);
+});
+
+test('Delete in the editor removes the tool and returns to the list', async () => {
+  insertTool(services.database);
+  await renderApp(services, '/tools');
+  await pressControl(/^Smoothing plane/);
+  await pressControl('Edit tool');
+  await pressControl('Delete tool');
+  await pressControl('Delete');
+  expect(screen.getByText('No tools yet')).toBeOnTheScreen();
+});

@@ -1,0 +1,145 @@
+import { screen } from 'expo-router/testing-library';
+
+import { photos, workshopNotes } from '@/db/schema';
+
+import { createFakeServices } from '../../fakes/createFakeServices';
+import { enterText, getControlNames, pressControl } from '../../support/actions';
+import { readRows } from '../../support/database';
+import { setTimeZone } from '../../support/device';
+import { insertPhoto, insertWorkshopNote } from '../../support/records';
+import { renderApp } from '../../support/renderApp';
+
+let services;
+
+beforeEach(async () => {
+  services = await createFakeServices();
+});
+
+const readPhotos = () => readRows(services.database, photos);
+const getFileUris = () => [...services.photoStore.fileUris];
+
+async function renderNotes() {
+  await renderApp(services, '/tools');
+  await pressControl('Workshop notes', 'radio');
+}
+
+/** Returns the photo rows. */
+async function renderNoteWithPhotos(photoCount) {
+  const { id: ownerId } = insertWorkshopNote(services.database);
+  for (let order = 0; order < photoCount; order += 1) {
+    const photo = insertPhoto(services.database, { ownerType: 'workshopNote', ownerId, order });
+    services.photoStore.fileUris.add(photo.fileUri);
+  }
+  await renderNotes();
+  return readPhotos();
+}
+
+describe('list', () => {
+  beforeEach(async () => {
+    setTimeZone('America/New_York');
+    insertWorkshopNote(services.database, { title: 'Rust', body: 'Wax the tables' });
+    insertWorkshopNote(services.database, {
+      title: 'Offcuts',
+      createdAt: '2024-06-01T02:00:00.000Z',
+    });
+    await renderNotes();
+  });
+
+  test('rows are newest first, with the local date of createdAt', () => {
+    expect(getControlNames(/2024/)).toEqual([
+      'Offcuts · 31 May 2024',
+      'Rust · 1 May 2024 · Wax the tables',
+    ]);
+  });
+
+  test('search matches the body', async () => {
+    await enterText('Search notes', 'WAX');
+    expect(getControlNames(/2024/)).toEqual(['Rust · 1 May 2024 · Wax the tables']);
+  });
+});
+
+describe('new note', () => {
+  beforeEach(async () => {
+    await renderNotes();
+    await pressControl('Add note');
+  });
+
+  test('Save without a photo adds a row to the list', async () => {
+    await enterText('Title', 'Rust');
+    await enterText('Note', 'Wax the tables');
+    await pressControl('Save');
+    expect(getControlNames(/^Rust · .* · Wax the tables$/)).toHaveLength(1);
+  });
+
+  test('Save with a photo stores its row and its file', async () => {
+    await enterText('Title', 'Clamp rack');
+    await pressControl('Take photo');
+    await pressControl('Save');
+    const [note] = readRows(services.database, workshopNotes);
+    expect(readPhotos()).toMatchObject([
+      { ownerType: 'workshopNote', ownerId: note.id, fileUri: getFileUris()[0] },
+    ]);
+  });
+
+  test('an empty title blocks Save', async () => {
+    await pressControl('Save');
+    expect(screen.getByRole('alert')).toHaveTextContent('Give this note a title.');
+  });
+
+  test('Close without an edit returns to the empty state', async () => {
+    await pressControl('Close');
+    expect(screen.getByText('No notes yet')).toBeOnTheScreen();
+  });
+
+  test('Close after adding only a photo asks before discarding', async () => {
+    await pressControl('Take photo');
+    await pressControl('Close');
+    expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
+  });
+});
+
+test.each([1, 3])('editing the title keeps all %i photo rows and files', async (photoCount) => {
+  const savedPhotos = await renderNoteWithPhotos(photoCount);
+  await pressControl(/^Dust extractor/);
+  await enterText('Title', 'Filter');
+  await pressControl('Save');
+  expect(screen.getByText('Filter')).toBeOnTheScreen();
+  expect(readPhotos()).toEqual(savedPhotos);
+  expect(getFileUris()).toHaveLength(photoCount);
+});
+
+test.each([
+  ['Remove photo', 1],
+  ['Remove photo 1', 3],
+])('"%s" deletes only the first of %i photos', async (buttonName, photoCount) => {
+  const [, ...otherPhotos] = await renderNoteWithPhotos(photoCount);
+  await pressControl(/^Dust extractor/);
+  await pressControl(buttonName);
+  await pressControl('Save');
+  expect(readPhotos()).toEqual(otherPhotos);
+  expect(getFileUris()).toEqual(otherPhotos.map(({ fileUri }) => fileUri));
+});
+
+test('a new photo replaces the row and the file of a single photo', async () => {
+  const [previousPhoto] = await renderNoteWithPhotos(1);
+  await pressControl(/^Dust extractor/);
+  await pressControl('Choose from library');
+  await pressControl('Save');
+  expect(getFileUris()).not.toContain(previousPhoto.fileUri);
+  expect(readPhotos()).toMatchObject([{ fileUri: getFileUris()[0] }]);
+});
+
+test('deleting a note deletes its photo rows and files', async () => {
+  await renderNoteWithPhotos(2);
+  await pressControl(/^Dust extractor/);
+  await pressControl('Delete note');
+  await pressControl('Delete');
+  expect(readRows(services.database, workshopNotes)).toEqual([]);
+  expect([readPhotos(), getFileUris()]).toEqual([[], []]);
+});
+
+test('the thumbnail opens the viewer on all photos of the note', async () => {
+  await renderNoteWithPhotos(2);
+  await pressControl('View photo of Dust extractor');
+  expect(screen.getByText('1 of 2')).toBeOnTheScreen();
+});
