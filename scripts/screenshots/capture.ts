@@ -1,8 +1,10 @@
-import { test, type Page } from '@playwright/test';
+import { expect, test, type Page } from '@playwright/test';
+
+import { findAxeViolations } from '../../test/e2e/findAxeViolations';
 
 const SETTLE_DELAY_MS = 500;
 
-/** Writes screenshots/`name`.<width>-<colour scheme>.png. */
+/** Writes screenshots/`name`.<width>-<colour scheme>.png and checks the screen with axe. */
 export async function captureScreen(page: Page, name: string): Promise<void> {
   await page.getByRole('button').first().waitFor({ state: 'attached' });
   await page.waitForTimeout(SETTLE_DELAY_MS);
@@ -10,4 +12,5 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
     path: `screenshots/${name}.${test.info().project.name}.png`,
     animations: 'disabled',
   });
+  expect.soft(await findAxeViolations(page), name).toEqual([]);
 }

@@ -11,7 +11,7 @@ export interface Confirmation {
   onConfirm: () => unknown;
 }
 
-export interface MenuItem {
+interface MenuItem {
   label: string;
   icon?: LucideIcon;
   /** Set it on every item of a menu that chooses one option. */

@@ -25,7 +25,7 @@ interface PickerListProps<Item> {
 }
 
 /** A searchable, virtualized list of rows, for a tall `Sheet`. */
-export function PickerList<Item extends { id: string }>({
+function PickerList<Item extends { id: string }>({
   searchLabel,
   items,
   getSearchText,

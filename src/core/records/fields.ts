@@ -7,7 +7,7 @@ const MAX_TEXT_LENGTH = 20_000;
 const AMOUNT_LIMIT = 1_000_000_000;
 const MAX_LENGTH_MM = 100_000;
 
-export const NUMBER_MESSAGE = 'Enter a number, 0 or more.';
+const NUMBER_MESSAGE = 'Enter a number, 0 or more.';
 const AMOUNT_LIMIT_MESSAGE = 'Enter a number below one billion.';
 
 /** Reads an absent value as null. */

@@ -59,7 +59,7 @@ export function PhotoImage({ fileUri, stagedUri, isLarge, style }: PhotoImagePro
     <View style={[styles.frame, style]}>
       <Image
         source={{ uri }}
-        alt=""
+        accessibilityLabel=""
         recyclingKey={uri}
         contentFit="cover"
         cachePolicy="memory"

@@ -33,13 +33,6 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
           >
             <View aria-hidden style={[styles.icon, isSelected && styles.selectedIcon]}>
               {tabBarIcon?.({ focused: isSelected, color: colors[color], size: 22 })}
-              {tabBarBadge !== undefined && (
-                <View style={styles.badge}>
-                  <Text variant="captionStrong" color="surface" isCentered allowFontScaling={false}>
-                    {tabBarBadge}
-                  </Text>
-                </View>
-              )}
             </View>
             <Text
               variant={isSelected ? 'captionStrong' : 'caption'}
@@ -50,6 +43,13 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
             >
               {title}
             </Text>
+            {tabBarBadge !== undefined && (
+              <View style={styles.badge}>
+                <Text variant="captionStrong" color="surface" isCentered allowFontScaling={false}>
+                  {tabBarBadge}
+                </Text>
+              </View>
+            )}
           </Touchable>
         );
       })}
@@ -84,8 +84,9 @@ const useStyles = createThemedStyles((colors) => ({
   selectedIcon: { backgroundColor: colors.primarySoft },
   badge: {
     position: 'absolute',
-    top: -2,
-    right: 0,
+    top: spacing.xs,
+    left: '50%',
+    marginLeft: spacing.sm,
     minWidth: 16,
     paddingHorizontal: spacing.xs,
     borderRadius: 6,

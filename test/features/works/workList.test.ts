@@ -6,7 +6,7 @@ import { recordStatements } from '../../support/database';
 import { insertCategory, insertPhoto, insertWork } from '../../support/records';
 import { renderApp } from '../../support/renderApp';
 
-const getTitles = () => getControlNames(/ hours?$/).map((name) => name.split(' · ')[0]);
+const getTitles = () => getControlNames(/ h$/).map((name) => name.split(' · ')[0]);
 
 describe('with three works', () => {
   let database;
@@ -34,7 +34,7 @@ describe('with three works', () => {
   });
 
   test('a row has the title, category, status and hours', () => {
-    expect(getControlNames(/^Stool/)).toEqual(['Stool · Furniture · In progress · 6.5 hours']);
+    expect(getControlNames(/^Stool/)).toEqual(['Stool · Furniture · In progress · 6.5 h']);
   });
 
   test('the default order is lastActivityAt descending', () => {

@@ -27,6 +27,8 @@ export function WorkDetailScreen(): ReactNode {
   const materialUses = useDatabaseQuery(listMaterialUses, workId);
   const writePhotos = usePhotoWrite();
   const [sectionName, setSectionName] = useState<WorkSectionName>('steps');
+  const [coverHeight, setCoverHeight] = useState(Infinity);
+  const [isCoverHidden, setIsCoverHidden] = useState(false);
   const galleryIntake = usePhotoIntake({
     limit: Infinity,
     onPhoto: (photo) =>
@@ -39,13 +41,21 @@ export function WorkDetailScreen(): ReactNode {
   const sections = getWorkSections(work, materialUses, galleryIntake);
   const section = sections.find(({ value }) => value === sectionName);
   return (
-    <Screen kind="detail" actions={<WorkActions work={work} />} footer={section?.action}>
+    <Screen
+      kind="detail"
+      title={isCoverHidden ? work.title : undefined}
+      actions={<WorkActions work={work} />}
+      footer={section?.action}
+    >
       <StepList
         workId={workId}
         steps={sectionName === 'steps' ? work.steps : []}
+        onScrollOffsetChange={(offset) => setIsCoverHidden(offset > coverHeight - spacing.xxxl)}
         header={
           <>
-            <WorkCover work={work} />
+            <View onLayout={({ nativeEvent }) => setCoverHeight(nativeEvent.layout.height)}>
+              <WorkCover work={work} />
+            </View>
             <View style={styles.summary}>
               <WorkStatusBar work={work} />
               <WorkFacts work={work} />

@@ -17,16 +17,12 @@ import { STATUS_LABELS, STATUS_TONES } from '../workLabels';
 import { getWorkHref } from '../workRoutes';
 
 export function WorkCard({ work }: { work: WorkSummary }): ReactNode {
-  const { formatCount, formatNumber } = useFormatter();
-  const hours = Number(work.hours);
+  const { formatNumber } = useFormatter();
+  const categoryText = work.categoryName ?? 'Uncategorised';
+  const hoursText = `${formatNumber(work.hours)} h`;
   return (
     <TouchableCard
-      label={joinDetails([
-        work.title,
-        work.categoryName,
-        STATUS_LABELS[work.status],
-        formatCount(hours, 'hour'),
-      ])}
+      label={joinDetails([work.title, categoryText, STATUS_LABELS[work.status], hoursText])}
       onPress={() => router.navigate(getWorkHref(work.id))}
       style={styles.card}
     >
@@ -37,18 +33,16 @@ export function WorkCard({ work }: { work: WorkSummary }): ReactNode {
             {work.title}
           </Text>
           <Text variant="small" color="textSecondary" numberOfLines={1}>
-            {work.categoryName ?? 'Uncategorised'}
+            {categoryText}
           </Text>
         </View>
         <View style={styles.summary}>
           <Badge label={STATUS_LABELS[work.status]} tone={STATUS_TONES[work.status]} />
           <View style={styles.hours}>
             <Icon icon={Clock} color="textSecondary" size={16} />
-            <Text
-              variant="small"
-              color="textSecondary"
-              isTabular
-            >{`${formatNumber(hours)} h`}</Text>
+            <Text variant="small" color="textSecondary" isTabular>
+              {hoursText}
+            </Text>
           </View>
         </View>
       </View>

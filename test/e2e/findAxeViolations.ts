@@ -1,0 +1,15 @@
+import type { Page } from '@playwright/test';
+import { source, type AxeResults, type RunOptions } from 'axe-core';
+
+const OPTIONS: RunOptions = {
+  runOnly: ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'],
+  // This rule is about a browser's Tab key. A phone's screen reader scrolls any scroll view.
+  rules: { 'scrollable-region-focusable': { enabled: false } },
+};
+
+/** Returns one line for each element on the page that breaks a WCAG A or AA rule. */
+export async function findAxeViolations(page: Page): Promise<string[]> {
+  await page.evaluate(source);
+  const { violations } = await page.evaluate<AxeResults>(`axe.run(${JSON.stringify(OPTIONS)})`);
+  return violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
+}
