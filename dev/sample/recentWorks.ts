@@ -10,8 +10,7 @@ export const recentWorks: SampleWork[] = [
     difficulty: 3,
     hours: '6.5',
     createdDaysAgo: 5,
-    notes:
-      'A breakfast tray with dovetailed corners. All four sides come from one board, so the grain runs round it.',
+    notes: 'All four sides come from one board.',
     photoNames: [
       'walnut-tray',
       'walnut-tray-corner',
@@ -24,7 +23,7 @@ export const recentWorks: SampleWork[] = [
         title: 'Mill the sides',
         daysAgo: 5,
         photoNames: ['walnut-boards', 'walnut-tray-sides'],
-        description: 'Resaw, rest overnight, then plane to 12 × 45 mm.',
+        description: 'Resaw, then plane to 12 × 45 mm.',
       },
       {
         title: 'Cut the dovetails',
