@@ -1,7 +1,6 @@
-import { createStore, del, entries, get, set } from 'idb-keyval';
-
 import { stageImage } from '@/services/device/stageImage';
 import type { PhotoStore } from '@/services/photoStore';
+import { createStore, del, entries, get, set } from 'idb-keyval';
 
 const blobStore = createStore('photos', 'blobs');
 const objectUrls = new Map<string, string>();

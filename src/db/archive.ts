@@ -38,7 +38,7 @@ export type RecordCounts = Record<TableName, number>;
 export const TABLE_NAMES = Object.keys(ARCHIVE_TABLES) as TableName[];
 
 // The Expo driver never finalizes a statement, so the last batch of each table stays in memory.
-const ROWS_PER_BATCH = 250;
+const ROWS_PER_BATCH = 1000;
 
 export function mapTables<Value>(
   getValue: (tableName: TableName) => Value,
@@ -85,11 +85,17 @@ export function deleteArchive(database: Database): void {
 }
 
 /** Binds each batch as one JSON array, because a native call per row costs more than its insert. */
-function upsertRows(database: Database, tableName: TableName, rows: object[]): void {
+function upsertRows(
+  database: Database,
+  tableName: TableName,
+  rows: Record<string, unknown>[],
+): void {
   if (rows.length === 0) return;
   const table = ARCHIVE_TABLES[tableName];
   const columnNames = Object.keys(getTableColumns(table));
-  const columnValues = sql.raw(columnNames.map((name) => `value ->> '$.${name}'`).join(', '));
+  const columnValues = sql.raw(
+    columnNames.map((_name, index) => `value ->> '$[${index}]'`).join(', '),
+  );
   const updatedColumns = columnNames
     .filter((name) => name !== 'id')
     .map((name) => [name, sql`excluded.${sql.identifier(name)}`]);
@@ -102,7 +108,10 @@ function upsertRows(database: Database, tableName: TableName, rows: object[]): v
     .onConflictDoUpdate({ target: table.id, set: Object.fromEntries(updatedColumns) })
     .prepare();
   for (let startIndex = 0; startIndex < rows.length; startIndex += ROWS_PER_BATCH) {
-    statement.run({ batch: JSON.stringify(rows.slice(startIndex, startIndex + ROWS_PER_BATCH)) });
+    const batch = rows
+      .slice(startIndex, startIndex + ROWS_PER_BATCH)
+      .map((row) => columnNames.map((name) => row[name]));
+    statement.run({ batch: JSON.stringify(batch) });
   }
 }
 

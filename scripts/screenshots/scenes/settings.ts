@@ -62,3 +62,19 @@ test('import and photo transfer', async ({ page }) => {
   await page.getByText('Some photos are still missing').waitFor();
   await captureScreen(page, 'restore-photos-result');
 });
+
+test('progress', async ({ page }) => {
+  await stubDirectoryPicker(page);
+  // File operations that never resolve hold each progress screen.
+  await page.addInitScript(() => {
+    File.prototype.arrayBuffer = () => new Promise(() => {});
+    FileSystemFileHandle.prototype.createWritable = () => new Promise(() => {});
+  });
+  await page.goto('/settings?sample');
+  await chooseFiles(page, /^Import JSON/, [FIXTURE_PATH]);
+  await captureScreen(page, 'import-progress');
+  await pressControl(page, 'Back');
+  await pressControl(page, 'Copy photos to a folder');
+  await pressControl(page, 'Choose a folder');
+  await captureScreen(page, 'copy-photos-progress');
+});

@@ -27,11 +27,12 @@ export interface Backup extends Archive {
   idsWithoutUpdatedAt: Set<string>;
 }
 
-export const versionSchema = z.object({ schemaVersion: z.number() });
+/** Tells a backup of any version from other JSON. */
+export const versionSchema = z.object({ schemaVersion: z.union([z.number(), z.string()]) });
 
 /** The top level of the file. Records are validated one by one, to stop at the first invalid one. */
 export const envelopeSchema = z.object({
-  schemaVersion: z.literal(SCHEMA_VERSION),
+  schemaVersion: z.number().pipe(z.literal(SCHEMA_VERSION)),
   exportedAt: instantSchema,
   settings: allowEmpty(
     z.object({

@@ -56,6 +56,11 @@ const TYPE_HINTS: Record<string, string> = {
   int: 'It must be a whole number.',
 };
 
+const FORMAT_HINTS: Record<string, string> = {
+  date: 'It must look like 2025-03-29.',
+  datetime: 'It must look like 2025-03-29T10:15:00+01:00.',
+};
+
 function isBlank(value: unknown): boolean {
   return value === undefined || value === null || (typeof value === 'string' && !value.trim());
 }
@@ -70,6 +75,14 @@ function getHint(issue: z.core.$ZodIssue): string {
   switch (issue.code) {
     case 'invalid_type':
       return TYPE_HINTS[issue.expected] ?? '';
+    case 'invalid_value':
+      return `It must be ${issue.values.join(' or ')}.`;
+    case 'invalid_format':
+      return FORMAT_HINTS[issue.format] ?? '';
+    case 'invalid_union': {
+      const firstIssue = issue.errors[0]?.[0];
+      return firstIssue ? getHint(firstIssue) : '';
+    }
     case 'too_big':
       return issue.origin === 'string' ? 'It is too long.' : 'It is too large.';
     case 'too_small':

@@ -32,8 +32,9 @@ function parseJson(text: string): unknown {
   try {
     return JSON.parse(text);
   } catch {
+    const resemblesBackup = text.startsWith('{') || text.includes('"schemaVersion"');
     throw new InvalidBackupError(
-      text.trimStart().startsWith('{')
+      resemblesBackup
         ? 'It is incomplete or damaged. Copy or export it again.'
         : NOT_A_BACKUP_MESSAGE,
     );
@@ -43,7 +44,7 @@ function parseJson(text: string): unknown {
 function parseEnvelope(json: unknown): z.output<typeof envelopeSchema> {
   const version = versionSchema.safeParse(json);
   if (!version.success) throw new InvalidBackupError(NOT_A_BACKUP_MESSAGE);
-  if (version.data.schemaVersion > SCHEMA_VERSION) {
+  if (Number(version.data.schemaVersion) > SCHEMA_VERSION) {
     throw new InvalidBackupError(
       'It was made by a newer version of Kerfbook. Update the app, then try again.',
     );

@@ -3,12 +3,12 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { Notice } from '@/components/Notice';
 import { NumberMarker } from '@/components/NumberMarker';
 import { NotFoundScreen } from '@/components/screen/NotFoundScreen';
 import { Screen } from '@/components/screen/Screen';
 import { Text } from '@/components/Text';
 import { spacing } from '@/core/theme';
-import { Notice } from '@/features/backup/Notice';
 import { createThemedStyles } from '@/stores/theme';
 
 import { AddStepButton } from './AddStepButton';

@@ -7,9 +7,9 @@ import ImageUp from 'lucide-react-native/icons/image-up';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
 
+import { Notice } from '@/components/Notice';
 import { saveBackupToDirectory, shareBackup } from '@/features/backup/exportActions';
 import { chooseBackupFile } from '@/features/backup/import/importState';
-import { Notice } from '@/features/backup/Notice';
 import { useServices } from '@/services/services';
 
 import { SettingsGroup } from './SettingsGroup';

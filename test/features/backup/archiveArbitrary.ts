@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { HARDWARE_CATEGORIES } from '@/core/records/hardware';
 import { TIMBER_KINDS, TIMBER_UNITS } from '@/core/records/timber';

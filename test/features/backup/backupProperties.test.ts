@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { ARCHIVE_TABLES, deleteArchive, readArchive, TABLE_NAMES } from '@/db/archive';
 

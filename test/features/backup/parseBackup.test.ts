@@ -70,12 +70,18 @@ describe('an invalid file', () => {
     expect(() => parseContent(text)).toThrow('It isn’t a Kerfbook backup.');
   });
 
+  test('with text before the JSON of a backup is reported as damaged', () => {
+    expect(() => parseContent(`// Mine\n${createBackupText()}`)).toThrow('incomplete or damaged');
+  });
+
   test('with a newer schemaVersion is reported as newer, whatever its other keys', () => {
     expect(() => parseContent('{"schemaVersion":2}')).toThrow('a newer version of Kerfbook');
   });
 
   test.each([
     [{ schemaVersion: 0 }, 'The file has an invalid format version: “0”.'],
+    [{ schemaVersion: '1' }, 'The file has an invalid format version'],
+    [{ exportedAt: '2025-03-09 10:15' }, 'It must look like 2025-03-29T10:15:00+01:00.'],
     [{ exportedAt: undefined }, 'The file has no export time.'],
     [{ tools: undefined }, 'The file has no list of tools.'],
     [{ works: {} }, 'The file has an invalid list of works.'],
@@ -91,6 +97,8 @@ describe('an invalid file', () => {
     ['works', { title: '  ' }, 'Work 1 has no title.'],
     ['works', { status: 'done' }, 'Work 1 has an invalid status: “done”.'],
     ['works', { startDate: '2025-02-30' }, 'Work 1 has an invalid start date: “2025-02-30”.'],
+    ['works', { startDate: '01/02/2025' }, '“01/02/2025”. It must look like 2025-03-29.'],
+    ['timbers', { kind: 'FULL' }, '“FULL”. It must be full or offcut.'],
     ['works', { finishDate: '2025-01-01' }, 'The finish date is before the start date.'],
     ['works', { difficulty: 6 }, 'Work 1 has an invalid difficulty: “6”. It is too large.'],
     ['timbers', { unitPrice: 7.8 }, 'invalid unit price: “7.8”. It must be text, in quotes.'],

@@ -25,10 +25,10 @@ export function CountTable({ fileCounts, storedCounts }: CountTableProps): React
       <View aria-hidden style={[styles.row, styles.header]}>
         <View style={styles.label} />
         <Text variant="caption" color="textSecondary" style={styles.count}>
-          In the file
+          File
         </Text>
         <Text variant="caption" color="textSecondary" style={styles.count}>
-          This phone
+          Phone
         </Text>
       </View>
       {tableNames.map((tableName) => {
@@ -68,6 +68,6 @@ export function CountTable({ fileCounts, storedCounts }: CountTableProps): React
 const useStyles = createThemedStyles((colors) => ({
   row: { flexDirection: 'row', alignItems: 'baseline', paddingVertical: spacing.xs },
   header: { marginBottom: spacing.xs, borderBottomWidth: 1, borderBottomColor: colors.border },
-  label: { flex: 2 },
-  count: { flex: 1, textAlign: 'right' },
+  label: { flex: 1 },
+  count: { minWidth: '24%', paddingLeft: spacing.sm, textAlign: 'right' },
 }));

@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/screen/Screen';
 import { Text } from '@/components/Text';
-import { joinDetails } from '@/core/formatter';
 import { spacing } from '@/core/theme';
 import { countRecords, mapTables } from '@/db/archive';
 import { useServices } from '@/services/services';
@@ -15,7 +15,6 @@ import { showConfirmation } from '@/stores/dialog';
 import { useFormatter } from '@/stores/formatter';
 
 import type { Backup } from '../backupFormat';
-import { Notice } from '../Notice';
 import { sumCounts } from '../recordLabels';
 import { CountTable } from './CountTable';
 import { describeReplacement } from './describeReplacement';
@@ -69,9 +68,12 @@ export function ImportPreview({ fileName, backup }: ImportPreviewProps): ReactNo
             Backup of {formatter.formatDateTime(backup.exportedAt)}
           </Text>
           <Text variant="small" color="textSecondary" numberOfLines={2}>
-            {joinDetails([formatter.formatCount(sumCounts(fileCounts), 'record'), fileName])}
+            {fileName}
           </Text>
         </View>
+        {sumCounts(fileCounts) === 0 && (
+          <Text variant="smallStrong">This file holds no records.</Text>
+        )}
         <CountTable fileCounts={fileCounts} storedCounts={storedCounts} />
       </Card>
       <View style={styles.modes}>

@@ -4,6 +4,7 @@ import { useMemo, type ReactNode } from 'react';
 
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
+import { Notice } from '@/components/Notice';
 import { goBack } from '@/components/screen/goBack';
 import { Screen } from '@/components/screen/Screen';
 import type { RecordCounts } from '@/db/archive';
@@ -13,7 +14,6 @@ import { useFormatter } from '@/stores/formatter';
 import { IMPORT_DONE_DRAWING } from '../backupDrawings';
 import { CountCard, type CountRow } from '../CountCard';
 import type { ImportReport } from '../mergeBackup';
-import { Notice } from '../Notice';
 import { listPhotoFiles } from '../photoTransfer/listPhotoFiles';
 import { listNonEmptyTables, RECORD_NOUNS, sumCounts } from '../recordLabels';
 import type { ImportMode } from './importState';
@@ -37,7 +37,8 @@ export function ImportResult({ mode, report }: ImportResultProps): ReactNode {
   function toCountRow(label: string, counts: RecordCounts): CountRow {
     const details = listNonEmptyTables(counts).map((tableName) => {
       const { singular, plural } = RECORD_NOUNS[tableName];
-      return formatCount(counts[tableName], singular, plural);
+      // No-break spaces keep each count on one line with its noun.
+      return formatCount(counts[tableName], singular, plural).replaceAll(' ', '\u00a0');
     });
     return { label, count: sumCounts(counts), detail: details.join(', ') };
   }

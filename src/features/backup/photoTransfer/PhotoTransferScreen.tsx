@@ -27,7 +27,14 @@ function PhotoTransferScreen({ direction }: { direction: TransferDirection }): R
   );
 
   if (progress?.isFinished) {
-    const footer = direction.isComplete(progress.counts) ? doneButton : chooseButton;
+    const footer = direction.isComplete(progress.counts) ? (
+      doneButton
+    ) : (
+      <>
+        {chooseButton}
+        <Button variant="secondary" label="Done" onPress={goBack} />
+      </>
+    );
     return (
       <Screen kind="detail" title={texts.screenTitle} footer={footer}>
         <TransferResult direction={direction} counts={progress.counts} />

@@ -2,10 +2,11 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Icon } from '@/components/Icon';
-import { Text } from '@/components/Text';
 import { radii, spacing } from '@/core/theme';
 import { createThemedStyles } from '@/stores/theme';
+
+import { Icon } from './Icon';
+import { Text } from './Text';
 
 interface NoticeProps {
   icon: LucideIcon;
