@@ -1,5 +1,6 @@
 import { act, screen } from 'expo-router/testing-library';
 import DraggableFlatList from 'react-native-draggable-flatlist';
+import { makeMutable } from 'react-native-reanimated';
 
 import { createFakeServices } from '../fakes/createFakeServices';
 import { getControlNames } from '../support/actions';
@@ -15,9 +16,9 @@ test('dropping step 3 at index 0 persists the order across a restart', async () 
   await renderApp(services, `/works/${work.id}`);
 
   // Jest has no layout to drag through; test/e2e/works.spec.ts performs the gesture.
-  await act(async () =>
-    screen.UNSAFE_getByType(DraggableFlatList).props.onDragEnd({ from: 2, to: 0 }),
-  );
+  const { onAnimValInit, onDragEnd } = screen.UNSAFE_getByType(DraggableFlatList).props;
+  onAnimValInit({ touchTranslate: makeMutable(-160), activeIndexAnim: makeMutable(2) });
+  await act(async () => onDragEnd({ from: 2, to: 0 }));
   await restartApp(services, `/works/${work.id}`);
 
   expect(getControlNames(/^Step \d/)).toEqual(['Step 1: Sand', 'Step 2: Mill', 'Step 3: Glue']);

@@ -56,6 +56,30 @@ test('dragging step 3 to the top persists across a reload', async ({ page }) => 
   await expect(steps).toHaveText([/Sand/, /Mill/, /Glue/]);
 });
 
+test('tapping a handle before and after scrolling opens its menu and moves nothing', async ({
+  page,
+}) => {
+  for (let number = 1; number <= 8; number++) await addStep(page, `Cut ${number}`);
+  for (const scrollDistance of [0, 200]) {
+    await page.mouse.move(150, 500);
+    await page.mouse.wheel(0, scrollDistance);
+    await page.waitForTimeout(1000);
+    await getControl(page, 'Move Cut 2').click({ delay: 150 });
+    await expect(getControl(page, 'Step 2: Cut 2', 'heading')).toBeVisible();
+    await pressControl(page, 'Close');
+    await expect(page.getByText('Move up')).toHaveCount(0);
+  }
+});
+
+test('an instant tap on a handle leaves the other steps pressable', async ({ page }) => {
+  for (const title of ['Mill', 'Glue']) await addStep(page, title);
+  await pressControl(page, 'Move Mill');
+  await expect(page.getByText('Move up')).toBeVisible();
+  await pressControl(page, 'Close');
+  await pressControl(page, /^Step 2/);
+  await expect(getControl(page, 'Title', 'textbox')).toHaveValue('Glue');
+});
+
 test('a rotated 4000 × 3000 photo is 1536 × 2048 after a reload', async ({ page }) => {
   await addGalleryPhotos(page, 1);
   await page.reload();

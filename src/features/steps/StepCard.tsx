@@ -28,6 +28,7 @@ interface StepCardProps {
   isLast: boolean;
   isDragging: boolean;
   onDragStart: () => void;
+  onHandleTap: () => void;
   onMove: (fromIndex: number, toIndex: number) => void;
 }
 
@@ -37,6 +38,7 @@ export function StepCard({
   isLast,
   isDragging,
   onDragStart,
+  onHandleTap,
   onMove,
 }: StepCardProps): ReactNode {
   const styles = useStyles();
@@ -49,6 +51,7 @@ export function StepCard({
   }
 
   function openMenu(): void {
+    onHandleTap();
     showMenu({
       title: `Step ${index + 1}: ${step.title}`,
       items: [

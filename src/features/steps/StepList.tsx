@@ -4,15 +4,15 @@ import DraggableFlatList from 'react-native-draggable-flatlist';
 
 import { sizes, spacing } from '@/core/theme';
 import { moveStep, type StepWithPhotos } from '@/db/steps';
-import { playDragHaptic } from '@/services/haptics';
 import { useDatabaseWrite } from '@/stores/database';
 import { runUserAction } from '@/stores/runUserAction';
 
 import { DRAG_ACTIVATION_DISTANCE } from './DragHandle';
 import { StepCard } from './StepCard';
+import { useDragGesture } from './useDragGesture';
 
 // Outside the handles' column the drag gesture would block scrolling and the back swipe.
-const HANDLE_COLUMN = { right: 0, width: spacing.lg + sizes.touchTarget };
+const HANDLE_COLUMN = { right: -spacing.lg, width: sizes.touchTarget };
 
 interface StepListProps {
   workId: string;
@@ -36,10 +36,13 @@ export function StepList({
   const write = useDatabaseWrite();
 
   function handleMove(fromIndex: number, toIndex: number): void {
-    if (fromIndex === toIndex) return;
     write((database, { now }) => moveStep(database, workId, fromIndex, toIndex, now));
     AccessibilityInfo.announceForAccessibility(`Now step ${toIndex + 1} of ${steps.length}`);
   }
+
+  const { listProps, endTap } = useDragGesture((fromIndex, toIndex) =>
+    runUserAction(() => handleMove(fromIndex, toIndex)),
+  );
 
   return (
     <DraggableFlatList
@@ -47,9 +50,9 @@ export function StepList({
       keyExtractor={(step) => step.id}
       activationDistance={DRAG_ACTIVATION_DISTANCE}
       dragHitSlop={steps.length > 0 ? HANDLE_COLUMN : { ...HANDLE_COLUMN, width: 0 }}
-      onDragBegin={playDragHaptic}
-      onPlaceholderIndexChange={playDragHaptic}
-      onDragEnd={({ from, to }) => runUserAction(() => handleMove(from, to))}
+      {...listProps}
+      // The list also receives the taps of a sheet that is rendered in its header.
+      keyboardShouldPersistTaps="handled"
       onScrollOffsetChange={onScrollOffsetChange}
       containerStyle={styles.list}
       ListHeaderComponent={header}
@@ -61,6 +64,7 @@ export function StepList({
           isLast={item === steps.at(-1)}
           isDragging={isActive}
           onDragStart={drag}
+          onHandleTap={endTap}
           onMove={handleMove}
         />
       )}
