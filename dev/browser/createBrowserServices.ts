@@ -24,6 +24,7 @@ export async function createBrowserServices(): Promise<Services> {
         document.documentElement.style.colorScheme = theme === 'system' ? 'light dark' : theme;
       },
       openSettings: async () => window.alert('On a phone, this opens the system settings.'),
+      isScreenReaderEnabled: async () => false,
     },
     DatePicker: BrowserDatePicker,
   };

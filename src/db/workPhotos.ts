@@ -43,15 +43,21 @@ export function setCoverPhoto(
     recordWorkActivity(database, workId, now);
 }
 
+/**
+ * The work can be deleted while its photos are still being processed, and no foreign key would
+ * refuse the row. `photo` is then returned, so that the caller deletes its file.
+ */
 export function addGalleryPhoto(
   database: Database,
   workId: string,
   photo: NewPhoto,
   now: Instant,
-): void {
+): NewPhoto[] {
+  if (!getRecord(database, works, workId)) return [photo];
   appendPhotos(database, { ownerType: 'work', ownerId: workId }, [photo], now);
   assignMissingCovers(database, workId);
   recordWorkActivity(database, workId, now);
+  return [];
 }
 
 /** Returns the deleted photo rows. */

@@ -5,4 +5,5 @@ export interface SystemUi {
   setTheme: (theme: ThemePreference) => void;
   /** Opens this app's page in the system settings. */
   openSettings: () => Promise<void>;
+  isScreenReaderEnabled: () => Promise<boolean>;
 }

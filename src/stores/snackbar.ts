@@ -16,5 +16,7 @@ export function hideSnackbar(): void {
 /** Shows `message` on whichever screen is focused, so it outlives the screen that raised it. */
 export function showSnackbar(message: SnackbarMessage): void {
   useSnackbar.setState({ message });
-  AccessibilityInfo.announceForAccessibility(message.text);
+  AccessibilityInfo.announceForAccessibility(
+    message.action ? `${message.text} ${message.action.label} is available.` : message.text,
+  );
 }

@@ -26,7 +26,11 @@ export async function createFakeServices() {
     photoPicker: createFakePhotoPicker(),
     photoStore,
     fileExchange: createFakeFileExchange(photoStore),
-    systemUi: { setTheme: jest.fn(), openSettings: jest.fn(async () => {}) },
+    systemUi: {
+      setTheme: jest.fn(),
+      openSettings: jest.fn(async () => {}),
+      isScreenReaderEnabled: jest.fn(async () => false),
+    },
     DatePicker: FakeDatePicker,
   };
 }

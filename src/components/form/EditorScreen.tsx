@@ -1,13 +1,6 @@
 import { router, type Href } from 'expo-router';
 import Trash from 'lucide-react-native/icons/trash';
-import {
-  createContext,
-  useEffect,
-  useRef,
-  useState,
-  type PropsWithChildren,
-  type ReactNode,
-} from 'react';
+import { useEffect, useRef, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { FormProvider, type FieldValues, type UseFormReturn } from 'react-hook-form';
 
 import { confirmDeletion } from '@/stores/dialog';
@@ -17,15 +10,13 @@ import { hideSnackbar } from '@/stores/snackbar';
 import { Button } from '../Button';
 import { UnsavedChangesGuard } from './UnsavedChangesGuard';
 import type { EditorTarget } from './useEditorTarget';
+import { TrackEditorTaskContext, useEditorTasks } from './useEditorTasks';
 import { goBack } from '../screen/goBack';
 import { NotFoundScreen } from '../screen/NotFoundScreen';
 import { Screen } from '../screen/Screen';
 
 const SAVE_FAILURE_TEXT =
   'This couldn’t be saved. What you entered is still here. Check that your phone has free space, then try again.';
-
-/** Work that will still change the form's values. Save waits for it. A task must not reject. */
-export const EditorTasksContext = createContext<Set<Promise<void>> | null>(null);
 
 export interface Deletion<StoredRecord> {
   /** Names what is deleted with the record. */
@@ -59,7 +50,7 @@ export function EditorScreen<Values extends FieldValues, StoredRecord>({
   children,
 }: EditorScreenProps<Values, StoredRecord>): ReactNode {
   const [isSaving, setIsSaving] = useState(false);
-  const [tasks] = useState(() => new Set<Promise<void>>());
+  const { pendingTasks, trackTask } = useEditorTasks();
   const isSubmittingRef = useRef(false);
   const isFinishedRef = useRef(false);
 
@@ -81,7 +72,7 @@ export function EditorScreen<Values extends FieldValues, StoredRecord>({
     setIsSaving(true);
     hideSnackbar();
     try {
-      await Promise.all(tasks);
+      await Promise.all(pendingTasks);
       await form.handleSubmit(saveValues)();
     } finally {
       isSubmittingRef.current = false;
@@ -113,7 +104,7 @@ export function EditorScreen<Values extends FieldValues, StoredRecord>({
           />
         }
       >
-        <EditorTasksContext value={tasks}>{children}</EditorTasksContext>
+        <TrackEditorTaskContext value={trackTask}>{children}</TrackEditorTaskContext>
         {deletion && !!target.record && (
           <Button
             variant="danger"
@@ -123,7 +114,11 @@ export function EditorScreen<Values extends FieldValues, StoredRecord>({
           />
         )}
       </Screen>
-      <UnsavedChangesGuard isFinishedRef={isFinishedRef} />
+      <UnsavedChangesGuard
+        hasPendingTasks={pendingTasks.length > 0}
+        isSaving={isSaving}
+        isFinishedRef={isFinishedRef}
+      />
     </FormProvider>
   );
 }

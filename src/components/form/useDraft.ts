@@ -5,10 +5,10 @@ import { saveDraft, useRecoveredDraft, type Draft } from '@/stores/draft';
 
 /**
  * Returns a function that persists `values` with the current route. If the system ends the app, the
- * next launch reopens that route and calls `onRecover` with them.
+ * next launch reopens that route and calls `onRecover` with the draft.
  */
 export function useDraft(
-  onRecover: (values: Draft['values']) => void,
+  onRecover: (draft: Draft) => void,
 ): (values: Draft['values']) => Promise<void> {
   const pathname = `/${useRoute().name}`;
   const params = useLocalSearchParams<Record<string, string>>();
@@ -17,7 +17,7 @@ export function useDraft(
   const recoverDraft = useEffectEvent(() => {
     if (recoveredDraft?.pathname !== pathname) return;
     useRecoveredDraft.setState({ draft: null });
-    onRecover(recoveredDraft.values);
+    onRecover(recoveredDraft);
   });
   useEffect(() => recoverDraft(), []);
 

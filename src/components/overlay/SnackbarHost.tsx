@@ -3,6 +3,7 @@ import { useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { radii, sizes, spacing } from '@/core/theme';
+import { useServices } from '@/services/services';
 import { hideSnackbar, useSnackbar } from '@/stores/snackbar';
 import { createThemedStyles } from '@/stores/theme';
 
@@ -17,16 +18,18 @@ const LONG_MESSAGE_DURATION_MS = 8000;
 export function SnackbarHost(): ReactNode {
   const styles = useStyles();
   const { message } = useSnackbar();
+  const { systemUi } = useServices();
 
   useEffect(() => {
     if (!message) return;
-    const isLong = message.action !== undefined || message.isError;
-    const timeout = setTimeout(
-      hideSnackbar,
-      isLong ? LONG_MESSAGE_DURATION_MS : MESSAGE_DURATION_MS,
-    );
+    const durationMs =
+      message.action || message.isError ? LONG_MESSAGE_DURATION_MS : MESSAGE_DURATION_MS;
+    const timeout = setTimeout(async () => {
+      // Reaching the action with a screen reader takes longer, so it stays until it is replaced.
+      if (!message.action || !(await systemUi.isScreenReaderEnabled())) hideSnackbar();
+    }, durationMs);
     return () => clearTimeout(timeout);
-  }, [message]);
+  }, [message, systemUi]);
 
   if (!message) return null;
 

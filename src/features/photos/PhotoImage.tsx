@@ -18,11 +18,19 @@ interface PhotoImageProps {
   stagedUri?: string;
   /** Adds words to the missing-file placeholder. */
   isLarge?: boolean;
+  /** Decodes every pixel, where the default is only as many as the view shows. */
+  isZoomable?: boolean;
   /** Must give the image its size. */
   style: StyleProp<ViewStyle>;
 }
 
-export function PhotoImage({ fileUri, stagedUri, isLarge, style }: PhotoImageProps): ReactNode {
+export function PhotoImage({
+  fileUri,
+  stagedUri,
+  isLarge,
+  isZoomable,
+  style,
+}: PhotoImageProps): ReactNode {
   const styles = useStyles();
   const { photoStore } = useServices();
   const revision = usePhotoFileRevision();
@@ -62,6 +70,7 @@ export function PhotoImage({ fileUri, stagedUri, isLarge, style }: PhotoImagePro
         accessibilityLabel=""
         recyclingKey={uri}
         contentFit="cover"
+        allowDownscaling={!isZoomable}
         cachePolicy="memory"
         onError={() => setFailure({ uri, revision })}
         style={StyleSheet.absoluteFill}

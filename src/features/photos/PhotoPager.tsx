@@ -33,6 +33,7 @@ export function PhotoPager({ photos, initialIndex, onIndexChange }: PhotoPagerPr
             <PhotoImage
               fileUri={photo.fileUri}
               isLarge
+              isZoomable
               style={[styles.photo, fitContainer(aspectRatio, pagerSize)]}
             />
           );

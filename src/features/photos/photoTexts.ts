@@ -22,3 +22,9 @@ export function getIntakeFailureText(failureCount: number, totalCount: number): 
   const subject = totalCount === 1 ? 'The photo' : `${failureCount} of ${totalCount} photos`;
   return `${subject} couldn’t be added. Your phone may be full, or the picture may be damaged.`;
 }
+
+export const SAVE_FAILURE_TEXT =
+  'A photo couldn’t be saved. What you entered is still here. Free some space, or remove any photo that shows as missing, then try again.';
+
+export const LOST_PHOTO_TEXT =
+  'Your phone closed Kerfbook before the photo arrived. Please add it again.';

@@ -1,18 +1,18 @@
 import { useContext, useRef, useState } from 'react';
 
-import { EditorTasksContext } from '@/components/form/EditorScreen';
 import { useDraft } from '@/components/form/useDraft';
+import { TrackEditorTaskContext } from '@/components/form/useEditorTasks';
 import { toPhotoFileUri } from '@/core/records/photo';
 import { createId } from '@/services/ids';
 import type { PhotoSource } from '@/services/photoPicker';
 import { useServices } from '@/services/services';
 import { showConfirmation } from '@/stores/dialog';
-import { clearDraft, type Draft } from '@/stores/draft';
+import { clearDraft, useIsAwaitingPhoto, type Draft } from '@/stores/draft';
 import { runUserAction } from '@/stores/runUserAction';
 import { showSnackbar } from '@/stores/snackbar';
 
 import type { EditablePhoto } from './editablePhoto';
-import { getIntakeFailureText, PHOTO_SOURCE_TEXTS } from './photoTexts';
+import { getIntakeFailureText, LOST_PHOTO_TEXT, PHOTO_SOURCE_TEXTS } from './photoTexts';
 
 interface PhotoIntakeOptions {
   /** How many more photos may be added. */
@@ -36,7 +36,7 @@ export function usePhotoIntake({
   getDraftValues,
 }: PhotoIntakeOptions): PhotoIntake {
   const { photoPicker, photoStore, systemUi } = useServices();
-  const editorTasks = useContext(EditorTasksContext);
+  const trackEditorTask = useContext(TrackEditorTaskContext);
   const [progress, setProgress] = useState<PhotoIntake['progress']>(null);
   const isPickingRef = useRef(false);
 
@@ -58,45 +58,54 @@ export function usePhotoIntake({
       showSnackbar({ text: getIntakeFailureText(failureCount, sourceUris.length), isError: true });
   }
 
-  function startStaging(sourceUris: string[]): void {
+  function startStaging(sourceUris: string[]): Promise<void> {
     // Some Android pickers ignore the selection limit.
-    if (sourceUris.length > limit)
+    if (sourceUris.length > limit) {
       showSnackbar({
         text: `There is room for only ${limit} of these ${sourceUris.length} photos.`,
       });
+    }
     const task = stagePhotos(sourceUris.slice(0, limit));
-    editorTasks?.add(task);
+    trackEditorTask?.(task);
+    return task;
   }
 
-  const persistDraft = useDraft(() => {
-    runUserAction(
-      async () => startStaging(await photoPicker.takePendingPhotos()),
-      getIntakeFailureText(1, 1),
-    );
+  // Android does not always keep the result of a picker whose activity it destroyed.
+  async function recoverPhotos(): Promise<void> {
+    const sourceUris = await photoPicker.takePendingPhotos();
+    if (sourceUris.length > 0) await startStaging(sourceUris);
+    else showSnackbar({ text: LOST_PHOTO_TEXT, isError: true });
+  }
+
+  const persistDraft = useDraft(({ isAwaitingPhoto }) => {
+    if (isAwaitingPhoto) runUserAction(recoverPhotos, LOST_PHOTO_TEXT);
   });
 
   async function pickPhotos(source: PhotoSource): Promise<void> {
-    if (!(await photoPicker.requestPermission(source))) {
+    if (await photoPicker.requestPermission(source)) {
+      await persistDraft(getDraftValues?.() ?? {});
+      // The draft outlasts the staging, whose memory use can also make the system end the app.
+      await photoPicker.pickPhotos(source, limit).then(startStaging).finally(clearDraft);
+    } else {
       showConfirmation({
         ...PHOTO_SOURCE_TEXTS[source].permissionDenied,
         confirmLabel: 'Open settings',
         cancelLabel: 'Not now',
         onConfirm: systemUi.openSettings,
       });
-      return;
     }
-    await persistDraft(getDraftValues?.() ?? {});
-    startStaging(await photoPicker.pickPhotos(source, limit).finally(clearDraft));
+  }
+
+  function setIsPicking(isPicking: boolean): void {
+    isPickingRef.current = isPicking;
+    useIsAwaitingPhoto.setState(isPicking);
   }
 
   function addPhotos(source: PhotoSource): void {
     if (isPickingRef.current) return;
-    isPickingRef.current = true;
+    setIsPicking(true);
     runUserAction(
-      () =>
-        pickPhotos(source).finally(() => {
-          isPickingRef.current = false;
-        }),
+      () => pickPhotos(source).finally(() => setIsPicking(false)),
       PHOTO_SOURCE_TEXTS[source].openFailure,
     );
   }

@@ -3,17 +3,22 @@ import * as SystemUI from 'expo-system-ui';
 import { useEffect, useMemo, type ReactNode } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { getWorkHref } from '@/features/works/workRoutes';
 import { clearDraft, useRecoveredDraft } from '@/stores/draft';
 import { useTheme } from '@/stores/theme';
 
 import { ThemedStatusBar } from './ThemedStatusBar';
+
+const MODAL_GROUP = '(modals)/';
 
 function openRecoveredDraft(): void {
   const { draft } = useRecoveredDraft.getState();
   if (!draft) return;
   // A draft is offered once, so one that cannot be shown does not return at every launch.
   clearDraft();
-  router.navigate({ pathname: draft.pathname, params: draft.params });
+  const { pathname, params } = draft;
+  if (params.workId && pathname.includes(MODAL_GROUP)) router.push(getWorkHref(params.workId));
+  router.push({ pathname, params });
 }
 
 export function RootLayout(): ReactNode {
@@ -41,7 +46,7 @@ export function RootLayout(): ReactNode {
       <Stack
         screenOptions={({ route }) => ({
           headerShown: false,
-          presentation: route.name.startsWith('(modals)/') ? 'modal' : 'card',
+          presentation: route.name.startsWith(MODAL_GROUP) ? 'modal' : 'card',
           animation: isMotionReduced ? 'fade' : 'default',
         })}
       />

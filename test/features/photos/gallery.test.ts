@@ -1,13 +1,15 @@
 import { screen } from 'expo-router/testing-library';
 
+import { photos } from '@/db/schema';
 import { assignMissingCovers } from '@/db/workPhotos';
 import { getWorkDetail } from '@/db/works';
 
 import { createSourceUris, insertPhotoWithFile } from './photoFixtures';
 import { createFakeServices } from '../../fakes/createFakeServices';
 import { pressControl } from '../../support/actions';
+import { readRows } from '../../support/database';
 import { insertWork } from '../../support/records';
-import { renderApp, restartApp } from '../../support/renderApp';
+import { advanceTime, renderApp, restartApp } from '../../support/renderApp';
 
 let services, workId, firstPhoto, secondPhoto;
 const readWork = () => getWorkDetail(services.database, workId);
@@ -46,6 +48,18 @@ test('a cover chosen in the editor joins the gallery, which keeps the previous c
   await pressControl('Save');
   const { gallery, coverPhotoId } = readWork();
   expect(gallery.map(({ id }) => id)).toEqual([firstPhoto.id, secondPhoto.id, coverPhotoId]);
+});
+
+test('deleting the work while a photo is being staged leaves no row or file', async () => {
+  let finishStaging;
+  services.photoStore.stageImage.mockReturnValue(
+    new Promise((resolve) => (finishStaging = resolve)),
+  );
+  for (const label of ['Take photo', 'More actions', 'Delete work', 'Delete'])
+    await pressControl(label);
+  finishStaging({ uri: 'file:///cache/late.jpg', width: 4, height: 3 });
+  await advanceTime();
+  expect([...readRows(services.database, photos), ...services.photoStore.fileUris]).toEqual([]);
 });
 
 describe('the viewer', () => {

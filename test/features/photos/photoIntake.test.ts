@@ -8,7 +8,7 @@ import { createFakeServices } from '../../fakes/createFakeServices';
 import { allowLoggedErrors, enterText, getControlNames, pressControl } from '../../support/actions';
 import { failWrites } from '../../support/database';
 import { insertStep, insertWork } from '../../support/records';
-import { advanceTime, renderApp, restartApp } from '../../support/renderApp';
+import { advanceTime, renderApp, restartApp, setAppState } from '../../support/renderApp';
 
 const STAGING_DURATION_MS = 1000;
 
@@ -140,6 +140,40 @@ test('a restart behind the camera reopens the editor with its text and the pendi
   await restartApp(services);
   await pressControl('Save');
 
+  expect(screen).toHavePathname(`/works/${step.workId}`);
   expect(getStep(services.database, step.id).description).toBe('Fence at 12 mm');
   expect(readRowFileUris()).toHaveLength(2);
+});
+
+test('a restart behind the camera without a pending result says that the photo was lost', async () => {
+  await enterText('Description', 'Fence at 12 mm');
+  services.photoPicker.pickPhotos.mockReturnValue(new Promise(() => {}));
+  await pressControl('Take photo');
+  await setAppState('background');
+  await restartApp(services);
+  expect(screen.getByText(/before the photo arrived/)).toBeVisible();
+});
+
+describe('while a photo is being staged', () => {
+  beforeEach(delayStaging);
+
+  test('a restart keeps the typed text', async () => {
+    await enterText('Description', 'Fence at 12 mm');
+    await pressControl('Take photo');
+    await restartApp(services);
+    expect(screen.getByLabelText('Description')).toHaveDisplayValue('Fence at 12 mm');
+  });
+
+  test('Close asks before discarding', async () => {
+    await pressControl('Take photo');
+    await pressControl('Close');
+    expect(screen.getByText('Discard changes?')).toBeVisible();
+  });
+
+  test('Close after Save is ignored, and the editor closes once', async () => {
+    for (const label of ['Take photo', 'Save', 'Close']) await pressControl(label);
+    await advanceTime(STAGING_DURATION_MS);
+    expect(screen.queryByText('Discard changes?')).toBeNull();
+    expect(screen).toHavePathname(`/works/${step.workId}`);
+  });
 });
