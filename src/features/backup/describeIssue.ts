@@ -76,7 +76,7 @@ function getHint(issue: z.core.$ZodIssue): string {
     case 'invalid_type':
       return TYPE_HINTS[issue.expected] ?? '';
     case 'invalid_value':
-      return `It must be ${issue.values.join(' or ')}.`;
+      return `It must be one of: ${issue.values.join(', ')}.`;
     case 'invalid_format':
       return FORMAT_HINTS[issue.format] ?? '';
     case 'invalid_union': {

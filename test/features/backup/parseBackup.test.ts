@@ -98,7 +98,7 @@ describe('an invalid file', () => {
     ['works', { status: 'done' }, 'Work 1 has an invalid status: “done”.'],
     ['works', { startDate: '2025-02-30' }, 'Work 1 has an invalid start date: “2025-02-30”.'],
     ['works', { startDate: '01/02/2025' }, '“01/02/2025”. It must look like 2025-03-29.'],
-    ['timbers', { kind: 'FULL' }, '“FULL”. It must be full or offcut.'],
+    ['timbers', { kind: 'FULL' }, '“FULL”. It must be one of: full, offcut.'],
     ['works', { finishDate: '2025-01-01' }, 'The finish date is before the start date.'],
     ['works', { difficulty: 6 }, 'Work 1 has an invalid difficulty: “6”. It is too large.'],
     ['timbers', { unitPrice: 7.8 }, 'invalid unit price: “7.8”. It must be text, in quotes.'],
