@@ -20,11 +20,14 @@ const METRIC_UNITS = [
 ];
 const FEET_AND_INCHES =
   /^(?:(.+?) ?(?:'|ft\.?|foot|feet)(?: ?[-,](?=.))? ?)?(?:(.+?) ?(?:"|ins?\.?|inch(?:es)?)?)?$/;
+const FRACTION_GLYPHS = /[¼-¾⅐-⅞]|[⁰¹²³⁴-⁹]+[⁄/][₀-₉]+/g;
 const MIXED_NUMBER = /^(?:(\d+)(?: | ?[-+] ?))?(\d+) ?\/ ?([1-9]\d*)$/;
 
 /** Maps fraction glyphs, dashes and quotes to ASCII, "8-foot" to "8 foot" and "and" to a space. */
 function normalizeLengthText(text: string): string {
-  return normalizeNumericText(text.replace(/[¼-¾⅐-⅞]/g, (glyph) => ` ${glyph.normalize('NFKD')} `))
+  return normalizeNumericText(
+    text.replace(FRACTION_GLYPHS, (glyphs) => ` ${glyphs.normalize('NFKD')} `),
+  )
     .toLowerCase()
     .replace(/[⁄∕]/g, '/')
     .replace(/[‐-—−]/g, '-')

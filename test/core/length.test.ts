@@ -34,6 +34,7 @@ describe.each(['metric', 'imperial'])('parseLengthInput in the %s system', (unit
     ['1–1/2', 38.1],
     ['1+1/2', 38.1],
     ['1½', 38.1],
+    ['1³⁄₁₆"', 30.1625],
     ['1 ½ inches', 38.1],
     ['1-½"', 38.1],
     ['1 and 1/2 in', 38.1],
@@ -125,9 +126,13 @@ test.each([
   [450, '17 23/32'],
   [914.146, '36'],
   [1.190625, '1/16'],
-  [0.3, '1/85'],
+  [0.6, '1/32'],
 ])('formatInches(%d) is %j', (millimetres, expected) => {
   expect(formatInches(millimetres)).toBe(expected);
+});
+
+test('a length that would round to 0 in is formatted as a unit fraction', () => {
+  expect(formatInches(0.3)).toBe('1/85');
 });
 
 test('every multiple of 1/32 in up to 10 ft survives format and parse', () => {

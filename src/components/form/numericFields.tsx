@@ -15,11 +15,18 @@ const PUNCTUATION_KEYBOARD = Platform.OS === 'ios' ? 'numbers-and-punctuation' :
 // Holds "17 23/32" and the suffix.
 const MIN_INCH_FIELD_WIDTH = 104;
 
+/** Returns how `text` was read if the device's decimal separator decided it, as for "1,250". */
+function describeAmbiguousNumber(formattedValue: string, text: string): string | undefined {
+  const isAmbiguous = parseDecimalInput(text, '.') !== parseDecimalInput(text, ',');
+  return isAmbiguous && text.trim() !== formattedValue ? `= ${formattedValue}` : undefined;
+}
+
 /** The form value is a number. */
 export function NumberField<Values extends FieldValues>(
   props: NumericFieldProps<Values>,
 ): ReactNode {
   const { decimalSeparator } = useFormatter();
+  const formatValue = (value: number): string => formatDecimalInput(value, decimalSeparator);
   function parseNumber(text: string): number | null {
     const decimal = parseDecimalInput(text, decimalSeparator);
     return decimal === null ? null : Number(decimal);
@@ -27,7 +34,8 @@ export function NumberField<Values extends FieldValues>(
   return (
     <ParsedField
       parseText={parseNumber}
-      formatValue={(value) => formatDecimalInput(value, decimalSeparator)}
+      formatValue={formatValue}
+      describeValue={(value, text) => describeAmbiguousNumber(formatValue(value), text)}
       {...props}
     />
   );
@@ -38,11 +46,13 @@ export function PriceField<Values extends FieldValues>(
   props: NumericFieldProps<Values>,
 ): ReactNode {
   const { decimalSeparator, currency } = useFormatter();
+  const formatValue = (price: string): string => formatDecimalInput(price, decimalSeparator, 2);
   return (
     <ParsedField
       suffix={currency}
       parseText={(text) => parseDecimalInput(text, decimalSeparator)}
-      formatValue={(price) => formatDecimalInput(price, decimalSeparator, 2)}
+      formatValue={formatValue}
+      describeValue={(price, text) => describeAmbiguousNumber(formatValue(price), text)}
       {...props}
     />
   );
@@ -78,9 +88,9 @@ function LengthField<Values extends FieldValues>(props: NumericFieldProps<Values
     formatLengthInput(millimetres, unitSystem, decimalSeparator);
 
   function describeValue(millimetres: number, text: string): string | undefined {
-    const formattedText = formatValue(millimetres);
-    if (text.trim() === formattedText) return undefined;
-    return `${parseText(formattedText) === millimetres ? '=' : '≈'} ${formatLength(millimetres)}`;
+    if (text.trim() === formatValue(millimetres)) return undefined;
+    const lengthText = formatLength(millimetres);
+    return `${parseText(lengthText) === millimetres ? '=' : '≈'} ${lengthText}`;
   }
 
   return (

@@ -33,6 +33,7 @@ test('opening and saving a 450 mm work in inches leaves 450', async () => {
 test.each([
   ['metric', '45 cm', '= 450 mm'],
   ['metric', '8/4', '= 50.8 mm'],
+  ['metric', '1/8', '≈ 3.18 mm'],
   ['imperial', '2’ 6”', '= 30″'],
   ['imperial', '35.99', '≈ 36″'],
 ])('in the %s system, %j stays as typed and shows %j', async (unitSystem, text, expected) => {
