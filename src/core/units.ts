@@ -17,16 +17,30 @@ function defineSymbolUnit(value: string, symbol: string, aliases: string[]): Kno
   return { value, singular: symbol, plural: symbol, aliases };
 }
 
+function addPlurals(...names: string[]): string[] {
+  return names.flatMap((name) => [name, `${name}s`]);
+}
+
+const REGULAR_COUNT_UNITS =
+  'bag belt board bottle can disc gallon jar pack pair pint quart roll set sheet tin tube'.split(
+    ' ',
+  );
+
 // Any other unit is stored and shown as the user typed it.
 const KNOWN_UNITS = [
-  defineSymbolUnit('board_foot', 'bd ft', ['bf', 'bdft', 'board foot', 'board feet']),
-  defineSymbolUnit('m3', 'm³', ['cubic metre', 'cubic metres', 'cubic meter', 'cubic meters']),
+  defineSymbolUnit('board_foot', 'bd ft', ['bf', 'bft', 'bdft', 'board foot', 'board feet']),
+  defineSymbolUnit('m3', 'm³', addPlurals('cubic metre', 'cubic meter')),
+  defineSymbolUnit('m', 'm', addPlurals('metre', 'meter')),
+  defineSymbolUnit('ft', 'ft', ['foot', 'feet']),
+  defineSymbolUnit('ml', 'ml', addPlurals('millilitre', 'milliliter')),
+  defineSymbolUnit('g', 'g', addPlurals('gram')),
+  defineSymbolUnit('kg', 'kg', addPlurals('kilo', 'kilogram')),
+  defineSymbolUnit('oz', 'oz', addPlurals('ounce')),
+  defineSymbolUnit('lb', 'lb', addPlurals('lb', 'pound')),
   defineCountUnit('piece', 'pieces', ['pc', 'pcs', 'each', 'ea']),
   defineCountUnit('litre', 'litres', ['l', 'liter', 'liters']),
   defineCountUnit('box', 'boxes'),
-  ...['bottle', 'can', 'disc', 'pack', 'pair', 'roll', 'set', 'sheet', 'tin', 'tube'].map((name) =>
-    defineCountUnit(name, `${name}s`),
-  ),
+  ...REGULAR_COUNT_UNITS.map((name) => defineCountUnit(name, `${name}s`)),
 ];
 
 function normalizeSpelling(text: string): string {
@@ -51,6 +65,11 @@ export function parseUnitInput(text: string): string {
 /** Returns the singular name of a stored unit: "board_foot" is "bd ft". */
 export function formatUnit(unit: string): string {
   return findKnownUnit(unit)?.singular ?? unit;
+}
+
+/** Returns the plural name of a stored unit. An empty unit counts pieces. */
+export function formatPluralUnit(unit: string): string {
+  return findKnownUnit(unit || 'piece')?.plural ?? unit;
 }
 
 /** "2 pieces", "12.5 bd ft", or the bare number if `unit` is empty. */

@@ -16,7 +16,8 @@ test.each([
   ['m³', 'm3'],
   ['pcs', 'piece'],
   ['Sheets', 'sheet'],
-  [' mL ', 'mL'],
+  ['Millilitres', 'ml'],
+  [' fl oz ', 'fl oz'],
   ['constructor', 'constructor'],
 ])('parseUnitInput(%j) is %j', (text, expected) => {
   expect(parseUnitInput(text)).toBe(expected);
@@ -43,6 +44,9 @@ test.each([
   ['piece', '', true],
   ['ml', 'mL', true],
   ['sheet', 'sheets', true],
+  ['jar', 'Jars', true],
+  ['g', 'grams', true],
+  ['m', 'meters', true],
   ['m', 'm3', false],
   ['ml', 'litre', false],
   ['board_foot', '', false],

@@ -19,6 +19,10 @@ test('stock', async ({ page }) => {
   await captureScreen(page, 'timber-list');
   await pressControl(page, /^Oak · Full stock/);
   await captureScreen(page, 'timber-detail');
+  await pressControl(page, 'Use in a work');
+  await captureScreen(page, 'timber-work-picker');
+  await pressControl(page, /^Walnut tray/);
+  await pressControl(page, 'Save');
   await pressControl(page, 'Edit timber');
   await captureScreen(page, 'timber-editor');
   await pressControl(page, 'Close');
@@ -31,6 +35,8 @@ test('stock', async ({ page }) => {
   await captureScreen(page, 'hardware-detail');
   await pressControl(page, 'Edit hardware');
   await captureScreen(page, 'hardware-editor');
+  await pressControl(page, 'g', 'radio');
+  await captureScreen(page, 'hardware-editor-unit-change');
 });
 
 test('timber in inches, with a long name and large amounts', async ({ page }) => {
@@ -52,6 +58,7 @@ test('timber in inches, with a long name and large amounts', async ({ page }) =>
   );
   await enterText(page, 'Moisture', '100.1');
   await pressControl(page, 'Save');
+  await page.getByText(/^Enter a moisture content/).scrollIntoViewIfNeeded();
   await captureScreen(page, 'timber-editor-error');
   await enterText(page, 'Moisture', '18');
   await pressControl(page, 'Save');

@@ -6,21 +6,32 @@ import { useEditorForm } from '@/components/form/useEditorForm';
 import { useEditorTarget } from '@/components/form/useEditorTarget';
 import { NotFoundScreen } from '@/components/screen/NotFoundScreen';
 import { EMPTY_MATERIAL_USE_FIELDS, materialUseFieldsSchema } from '@/core/records/materialUse';
+import { getHardware } from '@/db/hardware';
 import { deleteMaterialUse, getMaterialUse, saveMaterialUse } from '@/db/materialUses';
+import { getTimber } from '@/db/timbers';
 import { getWork } from '@/db/works';
 import { useDatabaseWrite } from '@/stores/database';
 
 import { MaterialUseForm } from './MaterialUseForm';
 
 export function MaterialUseEditorScreen(): ReactNode {
-  const { workId, materialUseId } = useLocalSearchParams<{
+  const { workId, materialUseId, timberId, hardwareId } = useLocalSearchParams<{
     workId: string;
     materialUseId?: string;
+    timberId?: string;
+    hardwareId?: string;
   }>();
   const write = useDatabaseWrite();
   const work = useEditorTarget(getWork, workId);
   const target = useEditorTarget(getMaterialUse, materialUseId);
-  const form = useEditorForm(materialUseFieldsSchema, target.record ?? EMPTY_MATERIAL_USE_FIELDS);
+  const timber = useEditorTarget(getTimber, timberId).record;
+  const hardware = useEditorTarget(getHardware, hardwareId).record;
+  const newUseFields = {
+    ...EMPTY_MATERIAL_USE_FIELDS,
+    ...(timber && { timberId: timber.id, unit: timber.unit }),
+    ...(hardware && { hardwareId: hardware.id, unit: hardware.unit }),
+  };
+  const form = useEditorForm(materialUseFieldsSchema, target.record ?? newUseFields);
   if (!work.record) return <NotFoundScreen noun="work" />;
 
   return (

@@ -6,7 +6,7 @@ import { TextField } from '@/components/form/TextField';
 import { quantitySchema } from '@/core/records/fields';
 import type { MaterialUseFields } from '@/core/records/materialUse';
 import { TIMBER_UNITS } from '@/core/records/timber';
-import { areUnitsEqual, formatUnit } from '@/core/units';
+import { areUnitsEqual, formatPluralUnit } from '@/core/units';
 import { listHardware } from '@/db/hardware';
 import type { StockItem } from '@/db/stockUsage';
 import { listTimbers } from '@/db/timbers';
@@ -28,7 +28,7 @@ function getPreferredUnits(item: StockItem | null): string[] {
 
 function getUnitHint(item: StockItem | null, unit: string): string | undefined {
   if (!item || areUnitsEqual(unit, item.unit)) return undefined;
-  return `Your stock is counted by the ${formatUnit(item.unit || 'piece')}, so this amount is left out of the cost.`;
+  return `Your stock is counted in ${formatPluralUnit(item.unit)}, so this amount is left out of the cost.`;
 }
 
 export function MaterialUseForm({ form }: { form: UseFormReturn<MaterialUseFields> }): ReactNode {

@@ -11,7 +11,7 @@ import { renderApp } from '../../support/renderApp';
 
 const SCREWS = { name: 'Brass screw', quantity: 5, lowStock: 20 };
 const GLUE = { name: 'Hide glue', category: 'glue', quantity: 2, unit: 'jars' };
-const SCREWS_ROW = 'Brass screw · Low stock · Screws · 5 pieces';
+const SCREWS_ROW = 'Brass screw · Screws · Low stock · 5 pieces';
 const GLUE_ROW = 'Hide glue · Glue · 2 jars';
 
 async function openList(items) {
@@ -94,8 +94,8 @@ test('Save stores every field, with a threshold of 0', async () => {
 test('an earlier unit is suggested', async () => {
   await openList([GLUE]);
   await pressControl('Add hardware');
-  await pressControl('jars', 'radio');
-  expect(screen.getByLabelText('Unit')).toHaveDisplayValue('jars');
+  await pressControl('jar', 'radio');
+  expect(screen.getByLabelText('Unit')).toHaveDisplayValue('jar');
 });
 
 test('a cleared unit is stored as empty text', async () => {
@@ -105,4 +105,11 @@ test('a cleared unit is stored as empty text', async () => {
   await enterText('Unit', '');
   await pressControl('Save');
   expect(readRows(database, hardware)).toMatchObject([{ unit: '' }]);
+});
+
+test('the imported unit "pcs" selects the piece chip', async () => {
+  await openList([{ ...SCREWS, unit: 'pcs' }]);
+  await pressControl(SCREWS_ROW);
+  await pressControl('Edit hardware');
+  expect(screen.getByRole('radio', { name: 'piece' })).toBeChecked();
 });

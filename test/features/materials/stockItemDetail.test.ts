@@ -15,6 +15,7 @@ describe.each([
     name: 'Walnut',
     column: 'timberId',
     insertItem: insertTimber,
+    otherUnit: { label: 'Board feet', value: 'board_foot' },
   },
   {
     noun: 'hardware',
@@ -22,15 +23,18 @@ describe.each([
     name: 'Brass screw',
     column: 'hardwareId',
     insertItem: insertHardware,
+    otherUnit: { label: 'box', value: 'box' },
   },
-])('$noun detail', ({ noun, segment, name, column, insertItem }) => {
+])('$noun detail', ({ noun, segment, name, column, insertItem, otherUnit }) => {
   let database;
   let work;
+  let otherWork;
 
   beforeEach(async () => {
     const services = await createFakeServices();
     database = services.database;
     work = insertWork(database, { title: 'Serving tray' });
+    otherWork = insertWork(database, { title: 'Stool' });
     insertMaterialUse(database, { workId: work.id, [column]: insertItem(database).id, amount: 4 });
     await renderApp(services, '/materials');
     await pressControl(segment, 'radio');
@@ -50,7 +54,36 @@ describe.each([
     expect(screen.getByRole('button', { name: /7 pieces · 4 of 7 used$/ })).toBeVisible();
   });
 
-  test('deletion returns to the list and keeps the use as free text', async () => {
+  test('another unit shows that the existing uses will be left out of the cost', async () => {
+    await pressControl(`Edit ${noun}`);
+    expect(screen.queryByText(/^Amounts already used/)).toBeNull();
+    await pressControl(otherUnit.label, 'radio');
+    expect(screen.getByText(/^Amounts already used stay in pieces/)).toBeVisible();
+  });
+
+  test("Use in a work stores a use in the item's current unit", async () => {
+    await pressControl(`Edit ${noun}`);
+    await pressControl(otherUnit.label, 'radio');
+    await pressControl('Save');
+    await pressControl('Use in a work');
+    await pressControl('Stool');
+    await pressControl('Save');
+
+    const [firstUse, secondUse] = readRows(database, materialUses);
+    expect(secondUse).toMatchObject({
+      workId: otherWork.id,
+      [column]: firstUse[column],
+      unit: otherUnit.value,
+    });
+  });
+
+  test('deletion from the header returns to the list', async () => {
+    await pressControl(`Delete ${noun}`);
+    await pressControl('Delete');
+    expect(screen.getByText(`No ${noun} yet`)).toBeVisible();
+  });
+
+  test('deletion from the editor returns to the list and keeps the use as free text', async () => {
     await pressControl(`Edit ${noun}`);
     await pressControl(`Delete ${noun}`);
     await pressControl('Delete');
@@ -58,6 +91,12 @@ describe.each([
     expect(screen.getByText(`No ${noun} yet`)).toBeVisible();
     expect(readRows(database, materialUses)).toMatchObject([{ [column]: null, freeText: name }]);
   });
+});
+
+test('Use in a work is hidden while there are no works', async () => {
+  const services = await createFakeServices();
+  await renderApp(services, `/timbers/${insertTimber(services.database).id}`);
+  expect(screen.queryByRole('button', { name: 'Use in a work' })).toBeNull();
 });
 
 test.each(['/timbers/unknown', '/hardware/unknown'])(

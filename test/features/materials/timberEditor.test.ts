@@ -5,6 +5,7 @@ import { timbers } from '@/db/schema';
 import { createFakeServices } from '../../fakes/createFakeServices';
 import { enterText, pickDate, pressControl } from '../../support/actions';
 import { readRows } from '../../support/database';
+import { setDeviceLocale } from '../../support/device';
 import { insertTimber } from '../../support/records';
 import { renderApp } from '../../support/renderApp';
 
@@ -78,6 +79,30 @@ test.each([
 test('a quantity and a price show the line total', async () => {
   await fillNewTimber({ Quantity: '2', 'Unit price': '35.50' });
   expect(screen.getByText('£71.00')).toBeVisible();
+});
+
+test('Quantity has the selected unit as its suffix', async () => {
+  await fillNewTimber({});
+  await pressControl('Board feet', 'radio');
+  expect(screen.getByText('bd ft')).toBeVisible();
+});
+
+test.each([
+  ['Quantity', '1,250', '.', '= 1250'],
+  ['Unit price', '1.125', ',', '= 1125,00'],
+  ['Unit price', '1,250', ',', '= 1,25'],
+])(
+  'the ambiguous %s %j with separator %j shows %j',
+  async (label, text, decimalSeparator, expected) => {
+    setDeviceLocale({ decimalSeparator });
+    await fillNewTimber({ [label]: text });
+    expect(screen.getByText(expected)).toBeVisible();
+  },
+);
+
+test.each(['35,5', '1.125', '1,250.50'])('Unit price %j shows no parsed value', async (text) => {
+  await fillNewTimber({ 'Unit price': text });
+  expect(screen.queryByText(/^=/)).toBeNull();
 });
 
 test('three dimensions show the volume of one board', async () => {

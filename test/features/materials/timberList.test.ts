@@ -73,6 +73,38 @@ test('the species filter matches one species in any letter case', async () => {
   expect(getListedSpecies()).toEqual(['oak', 'Oak']);
 });
 
+describe('a species filter that matches one timber', () => {
+  beforeEach(async () => {
+    await openList([{ species: 'Ash' }, { species: 'oak' }]);
+    await pressControl('Species');
+    await pressControl('oak', 'radio');
+    await pressControl(/^oak · /);
+  });
+
+  async function renameTimber(species) {
+    await pressControl('Edit timber');
+    await enterText('Species', species);
+    await pressControl('Save');
+    await pressControl('Back');
+  }
+
+  test('is cleared when that timber is deleted', async () => {
+    await pressControl('Delete timber');
+    await pressControl('Delete');
+    expect(getListedSpecies()).toEqual(['Ash']);
+  });
+
+  test('is cleared when that timber gets another species', async () => {
+    await renameTimber('Elm');
+    expect(getListedSpecies()).toEqual(['Ash', 'Elm']);
+  });
+
+  test('follows a change of letter case', async () => {
+    await renameTimber('Oak');
+    expect(screen.getByRole('button', { name: 'Species: Oak' })).toBeVisible();
+  });
+});
+
 test('Clear filters resets the kind and the search', async () => {
   await openList([{ species: 'Oak' }]);
   await pressControl('Offcut', 'radio');

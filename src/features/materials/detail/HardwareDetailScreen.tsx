@@ -22,8 +22,6 @@ export function HardwareDetailScreen(): ReactNode {
     <StockItemDetail
       item={item}
       uses={uses}
-      editLabel="Edit hardware"
-      editorHref={{ pathname: '/hardware-editor', params: { hardwareId } }}
       facts={[{ label: 'Low stock at', value: threshold }]}
     />
   );

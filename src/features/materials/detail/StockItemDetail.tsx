@@ -1,10 +1,8 @@
-import { router, type Href } from 'expo-router';
+import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/Button';
 import type { Fact } from '@/components/FactGrid';
 import { Icon } from '@/components/Icon';
 import { List } from '@/components/List';
@@ -14,36 +12,32 @@ import { Text } from '@/components/Text';
 import { sizes, spacing } from '@/core/theme';
 import { formatAmount, sumAmounts } from '@/core/units';
 import type { StockItem, StockItemUse } from '@/db/stockUsage';
+import { listWorkSummaries } from '@/db/workSummaries';
 import { PhotoImage } from '@/features/photos/PhotoImage';
+import { useDatabaseQuery } from '@/stores/database';
 import { useFormatter } from '@/stores/formatter';
 
 import { formatUsage } from '../stockItem';
+import { AddUseButton } from './AddUseButton';
+import { StockItemActions } from './StockItemActions';
 import { StockSummary } from './StockSummary';
 
 interface StockItemDetailProps {
   item: StockItem;
   facts: Fact[];
   uses: StockItemUse[];
-  editLabel: string;
-  editorHref: Href;
 }
 
 /** The detail screen of a timber or a hardware item, with the works that used it. */
-export function StockItemDetail({
-  item,
-  facts,
-  uses,
-  editLabel,
-  editorHref,
-}: StockItemDetailProps): ReactNode {
+export function StockItemDetail({ item, facts, uses }: StockItemDetailProps): ReactNode {
   const formatter = useFormatter();
+  const works = useDatabaseQuery(listWorkSummaries);
   const usedAmount = sumAmounts(uses, item.unit);
   return (
     <Screen
       kind="detail"
-      footer={
-        <Button label={editLabel} icon={Pencil} onPress={() => router.navigate(editorHref)} />
-      }
+      actions={<StockItemActions item={item} />}
+      footer={works.length > 0 && <AddUseButton item={item} works={works} />}
     >
       <List
         data={uses}
@@ -63,7 +57,7 @@ export function StockItemDetail({
         }
         ListEmptyComponent={
           <Text variant="small" color="textSecondary">
-            No work has used this yet. Open a work and add it under Materials.
+            Works that use this will be listed here.
           </Text>
         }
         renderItem={({ item: { workId, workTitle, coverFileUri, amount, unit } }) => (

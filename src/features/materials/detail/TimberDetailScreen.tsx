@@ -21,14 +21,12 @@ export function TimberDetailScreen(): ReactNode {
     <StockItemDetail
       item={timber}
       uses={uses}
-      editLabel="Edit timber"
-      editorHref={{ pathname: '/timber-editor', params: { timberId } }}
       facts={[
         {
           label: 'Moisture',
           value: moisturePct === null ? null : `${formatter.formatNumber(moisturePct)}%`,
         },
-        { label: 'Purchased', value: purchaseDate && formatter.formatDate(purchaseDate) },
+        { label: 'Bought', value: purchaseDate && formatter.formatDate(purchaseDate) },
         {
           label: 'Volume of one board',
           value: formatBoardVolume(timber, formatter),

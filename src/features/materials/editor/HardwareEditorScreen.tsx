@@ -1,5 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 
 import { EditorScreen } from '@/components/form/EditorScreen';
 import { NumberField } from '@/components/form/numericFields';
@@ -8,14 +9,22 @@ import { TextField } from '@/components/form/TextField';
 import { useEditorForm } from '@/components/form/useEditorForm';
 import { useEditorTarget } from '@/components/form/useEditorTarget';
 import { toOptions } from '@/components/SegmentedControl';
-import { EMPTY_HARDWARE_FIELDS, hardwareFieldsSchema } from '@/core/records/hardware';
-import { deleteHardware, getHardware, saveHardware } from '@/db/hardware';
+import {
+  EMPTY_HARDWARE_FIELDS,
+  hardwareFieldsSchema,
+  type HardwareFields,
+} from '@/core/records/hardware';
+import { formatPluralUnit } from '@/core/units';
+import { getHardware, listHardwareUses, saveHardware } from '@/db/hardware';
+import { useDatabaseQuery, useDatabaseWrite } from '@/stores/database';
+import { showSnackbar } from '@/stores/snackbar';
 
 import { clearHardwareFilters } from '../list/stockFilters';
 import { HARDWARE_CATEGORY_LABELS } from '../materialLabels';
+import { useStockDeletion } from '../useStockDeletion';
 import { QuantityFields } from './QuantityFields';
+import { getUnitChangeHint } from './unitChangeHint';
 import { UnitField } from './UnitField';
-import { useStockEditorActions } from './useStockEditorActions';
 
 const CATEGORY_OPTIONS = toOptions(HARDWARE_CATEGORY_LABELS);
 
@@ -23,17 +32,28 @@ export function HardwareEditorScreen(): ReactNode {
   const { hardwareId } = useLocalSearchParams<{ hardwareId?: string }>();
   const target = useEditorTarget(getHardware, hardwareId);
   const form = useEditorForm(hardwareFieldsSchema, target.record ?? EMPTY_HARDWARE_FIELDS);
-  const actions = useStockEditorActions({
-    target,
-    saveItem: saveHardware,
-    deleteItem: deleteHardware,
-    clearFilters: clearHardwareFilters,
-    addedText: 'Added to your hardware.',
-  });
+  const uses = useDatabaseQuery(listHardwareUses, target.id);
+  const write = useDatabaseWrite();
+  const deletion = useStockDeletion();
   const { control } = form;
+  const unit = useWatch({ control, name: 'unit' }) || '';
+
+  function saveFields(fields: HardwareFields): void {
+    write((database, { now }) => saveHardware(database, target.id, fields, now));
+    if (target.record) return;
+    // A filter could hide the new row, and the alphabetical order can put it off screen.
+    clearHardwareFilters();
+    showSnackbar({ text: 'Added to your hardware.' });
+  }
 
   return (
-    <EditorScreen noun="hardware" target={target} form={form} {...actions}>
+    <EditorScreen
+      noun="hardware"
+      target={target}
+      form={form}
+      onSave={saveFields}
+      deletion={deletion}
+    >
       <TextField control={control} name="name" label="Name" isRequired isLastInput />
       <SelectField control={control} name="category" label="Category" options={CATEGORY_OPTIONS} />
       <UnitField
@@ -41,12 +61,14 @@ export function HardwareEditorScreen(): ReactNode {
         name="unit"
         label="Unit"
         preferredUnits={[(target.record ?? EMPTY_HARDWARE_FIELDS).unit]}
+        hint={getUnitChangeHint(target.record, uses, unit)}
       />
-      <QuantityFields />
+      <QuantityFields unit={unit} />
       <NumberField
         control={control}
         name="lowStock"
         label="Low stock at"
+        suffix={formatPluralUnit(unit)}
         hint="A warning shows when the quantity is this or less."
       />
       <TextField control={control} name="notes" label="Notes" multiline />

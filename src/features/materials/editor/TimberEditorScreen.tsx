@@ -1,5 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 
 import { DateField } from '@/components/form/DateField';
 import { EditorScreen } from '@/components/form/EditorScreen';
@@ -9,17 +10,19 @@ import { TextField } from '@/components/form/TextField';
 import { useEditorForm } from '@/components/form/useEditorForm';
 import { useEditorTarget } from '@/components/form/useEditorTarget';
 import { toOptions } from '@/components/SegmentedControl';
-import { EMPTY_TIMBER_FIELDS, timberFieldsSchema } from '@/core/records/timber';
+import { EMPTY_TIMBER_FIELDS, timberFieldsSchema, type TimberFields } from '@/core/records/timber';
 import type { Database } from '@/db/database';
-import { deleteTimber, getTimber, listTimberTexts, saveTimber } from '@/db/timbers';
-import { useDatabaseQuery } from '@/stores/database';
+import { getTimber, listTimberTexts, listTimberUses, saveTimber } from '@/db/timbers';
+import { useDatabaseQuery, useDatabaseWrite } from '@/stores/database';
+import { showSnackbar } from '@/stores/snackbar';
 
 import { getDistinctTexts } from '../distinctTexts';
 import { clearTimberFilters } from '../list/stockFilters';
 import { TIMBER_KIND_LABELS, TIMBER_UNIT_LABELS } from '../materialLabels';
+import { useStockDeletion } from '../useStockDeletion';
 import { QuantityFields } from './QuantityFields';
 import { BoardVolume } from './stockCalculations';
-import { useStockEditorActions } from './useStockEditorActions';
+import { getUnitChangeHint } from './unitChangeHint';
 
 const KIND_OPTIONS = toOptions(TIMBER_KIND_LABELS);
 const UNIT_OPTIONS = toOptions(TIMBER_UNIT_LABELS);
@@ -38,17 +41,22 @@ export function TimberEditorScreen(): ReactNode {
   const target = useEditorTarget(getTimber, timberId);
   const form = useEditorForm(timberFieldsSchema, target.record ?? EMPTY_TIMBER_FIELDS);
   const suggestions = useDatabaseQuery(getSuggestions);
-  const actions = useStockEditorActions({
-    target,
-    saveItem: saveTimber,
-    deleteItem: deleteTimber,
-    clearFilters: clearTimberFilters,
-    addedText: 'Added to your timber.',
-  });
+  const uses = useDatabaseQuery(listTimberUses, target.id);
+  const write = useDatabaseWrite();
+  const deletion = useStockDeletion();
   const { control } = form;
+  const unit = useWatch({ control, name: 'unit' });
+
+  function saveFields(fields: TimberFields): void {
+    write((database, { now }) => saveTimber(database, target.id, fields, now));
+    if (target.record) return;
+    // A filter could hide the new row, and the alphabetical order can put it off screen.
+    clearTimberFilters();
+    showSnackbar({ text: 'Added to your timber.' });
+  }
 
   return (
-    <EditorScreen noun="timber" target={target} form={form} {...actions}>
+    <EditorScreen noun="timber" target={target} form={form} onSave={saveFields} deletion={deletion}>
       <TextField
         control={control}
         name="species"
@@ -66,8 +74,14 @@ export function TimberEditorScreen(): ReactNode {
         ]}
       />
       <BoardVolume />
-      <SegmentedField control={control} name="unit" label="Unit" options={UNIT_OPTIONS} />
-      <QuantityFields />
+      <SegmentedField
+        control={control}
+        name="unit"
+        label="Unit"
+        options={UNIT_OPTIONS}
+        hint={getUnitChangeHint(target.record, uses, unit)}
+      />
+      <QuantityFields unit={unit} />
       <TextField
         control={control}
         name="storage"

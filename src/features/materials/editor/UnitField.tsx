@@ -40,7 +40,7 @@ export function UnitField<Values extends FieldValues>({
           <Chip
             key={unit}
             label={formatUnit(unit)}
-            isSelected={unit === value}
+            isSelected={unit === parseUnitInput(value ?? '')}
             onPress={() => onChange(unit)}
           />
         ))}

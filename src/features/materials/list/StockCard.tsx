@@ -1,4 +1,4 @@
-import { router, type Href } from 'expo-router';
+import { router } from 'expo-router';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -15,25 +15,30 @@ import { useFormatter } from '@/stores/formatter';
 
 import { getStockBadge } from '../stockBadge';
 import { formatItemSubtitle, formatUsage, getItemName, isTimber } from '../stockItem';
+import { getItemHref } from '../stockRoutes';
 import { MaterialThumbnail } from '../thumbnail/MaterialThumbnail';
-
-function getItemHref(item: StockItem): Href {
-  return isTimber(item)
-    ? { pathname: '/timbers/[timberId]', params: { timberId: item.id } }
-    : { pathname: '/hardware/[hardwareId]', params: { hardwareId: item.id } };
-}
 
 export function StockCard({ item }: { item: WithUsedAmount<StockItem> }): ReactNode {
   const formatter = useFormatter();
   const name = getItemName(item);
   const badge = getStockBadge(item);
+  // Hardware names tend to fill their line, so that badge follows the subtitle.
+  const [nameBadge, subtitleBadge] = isTimber(item) ? [badge, null] : [null, badge];
   const subtitle = formatItemSubtitle(item, formatter);
   const storage = isTimber(item) ? item.storage : '';
   const quantity = formatAmount(item.quantity, item.unit, formatter);
   const usage = formatUsage(item, formatter);
   return (
     <TouchableCard
-      label={joinDetails([name, badge?.label, subtitle, storage, quantity, usage])}
+      label={joinDetails([
+        name,
+        nameBadge?.label,
+        subtitle,
+        subtitleBadge?.label,
+        storage,
+        quantity,
+        usage,
+      ])}
       onPress={() => router.navigate(getItemHref(item))}
       style={styles.card}
     >
@@ -43,7 +48,7 @@ export function StockCard({ item }: { item: WithUsedAmount<StockItem> }): ReactN
           <Text variant="heading" numberOfLines={2} style={styles.text}>
             {name}
           </Text>
-          {isTimber(item) && badge && <Badge {...badge} />}
+          {nameBadge && <Badge {...nameBadge} />}
         </View>
         <View style={styles.line}>
           {subtitle !== '' && (
@@ -51,7 +56,7 @@ export function StockCard({ item }: { item: WithUsedAmount<StockItem> }): ReactN
               {subtitle}
             </Text>
           )}
-          {!isTimber(item) && badge && <Badge {...badge} />}
+          {subtitleBadge && <Badge {...subtitleBadge} />}
         </View>
         {storage !== '' && (
           <View style={styles.storage}>

@@ -1,9 +1,10 @@
-import { useMemo, type ReactNode } from 'react';
+import { useEffect, useMemo, type ReactNode } from 'react';
 
 import { Chip } from '@/components/Chip';
 import { EmptyState } from '@/components/EmptyState';
 import { showOptionMenu } from '@/components/overlay/showOptionMenu';
 import { toOptions } from '@/components/SegmentedControl';
+import { foldCase } from '@/core/search';
 import { listTimbers } from '@/db/timbers';
 
 import { getDistinctTexts } from '../distinctTexts';
@@ -24,14 +25,23 @@ export function TimberList(): ReactNode {
     () => filterTimbers(timbers, { kind, species }),
     [timbers, kind, species],
   );
+  const speciesNames = useMemo(
+    () => getDistinctTexts(timbers.map((timber) => timber.species)),
+    [timbers],
+  );
+
+  // An edit, a deletion or an import can remove the selected species or change its letter case.
+  useEffect(() => {
+    if (species === undefined || speciesNames.includes(species)) return;
+    setFilters({ species: speciesNames.find((name) => foldCase(name) === foldCase(species)) });
+  }, [species, speciesNames]);
 
   function openSpeciesMenu(): void {
-    const names = getDistinctTexts(timbers.map((timber) => timber.species));
     showOptionMenu(
       'Species',
       [
         { value: undefined, label: 'All species' },
-        ...names.map((name) => ({ value: name, label: name })),
+        ...speciesNames.map((name) => ({ value: name, label: name })),
       ],
       species,
       (value) => setFilters({ species: value }),

@@ -1,0 +1,39 @@
+import { router } from 'expo-router';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactNode } from 'react';
+
+import { IconButton } from '@/components/IconButton';
+import { goBack } from '@/components/screen/goBack';
+import type { StockItem } from '@/db/stockUsage';
+import { confirmDeletion } from '@/stores/dialog';
+
+import { isTimber } from '../stockItem';
+import { getItemEditorHref } from '../stockRoutes';
+import { useStockDeletion } from '../useStockDeletion';
+
+/** The header buttons of a timber's or a hardware item's detail screen. */
+export function StockItemActions({ item }: { item: StockItem }): ReactNode {
+  const { getMessage, onDelete } = useStockDeletion();
+  const noun = isTimber(item) ? 'timber' : 'hardware';
+
+  function deleteItem(): void {
+    onDelete(item);
+    goBack();
+  }
+
+  return (
+    <>
+      <IconButton
+        label={`Edit ${noun}`}
+        icon={Pencil}
+        onPress={() => router.navigate(getItemEditorHref(item))}
+      />
+      <IconButton
+        label={`Delete ${noun}`}
+        icon={Trash}
+        onPress={() => confirmDeletion(noun, getMessage(item), deleteItem)}
+      />
+    </>
+  );
+}
