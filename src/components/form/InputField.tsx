@@ -14,6 +14,7 @@ export interface InputOptions extends Pick<
   | 'placeholder'
   | 'autoFocus'
   | 'autoCapitalize'
+  | 'autoCorrect'
   | 'multiline'
   | 'keyboardType'
   | 'onSubmitEditing'

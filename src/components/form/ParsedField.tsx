@@ -58,6 +58,7 @@ export function ParsedField<Values extends FieldValues, Value extends string | n
       controller={controller}
       keyboardType="decimal-pad"
       autoCapitalize="none"
+      autoCorrect={false}
       hint={description ?? hint}
       value={getText()}
       onChangeText={handleChangeText}
