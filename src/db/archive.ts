@@ -71,10 +71,15 @@ export function readPhotoFileUris(database: Database): Map<string, string> {
 
 /** Lists the photo rows whose file none of `keptPhotos` refers to. */
 export function listPhotosExcept(database: Database, keptPhotos: Photo[]): Photo[] {
-  const keptFileUris = JSON.stringify(keptPhotos.map((photo) => photo.fileUri));
+  const keptFileUris = new Set(keptPhotos.map((photo) => photo.fileUri));
+  const otherFileUris = database
+    .values<[string]>(sql`SELECT ${photos.fileUri} FROM ${photos}`)
+    .flat()
+    .filter((fileUri) => !keptFileUris.has(fileUri));
+  // One JSON parameter, because the list can exceed SQLite's limit on parameters.
   return database.all<Photo>(sql`
     SELECT * FROM ${photos}
-    WHERE ${photos.fileUri} NOT IN (SELECT value FROM json_each(${keptFileUris}))
+    WHERE ${photos.fileUri} IN (SELECT value FROM json_each(${JSON.stringify(otherFileUris)}))
   `);
 }
 
@@ -100,10 +105,17 @@ function upsertRows(
     .filter((name) => name !== 'id')
     .map((name) => [name, sql`excluded.${sql.identifier(name)}`]);
 
+  // Materializing each row as JSONB spares each column a pass over the row's text.
+  // Without a WHERE clause, SQLite would parse ON CONFLICT as the start of a join constraint.
+  const batchQuery = sql`
+    WITH batch AS MATERIALIZED (
+      SELECT jsonb(value) AS value FROM json_each(${sql.placeholder('batch')})
+    )
+    SELECT ${columnValues} FROM batch WHERE true
+  `;
   const statement = database
     .insert(table)
-    // Without a WHERE clause, SQLite would parse ON CONFLICT as the start of a join constraint.
-    .select(sql`SELECT ${columnValues} FROM json_each(${sql.placeholder('batch')}) WHERE true`)
+    .select(batchQuery)
     // INSERT OR REPLACE would cascade-delete the children of the replaced row.
     .onConflictDoUpdate({ target: table.id, set: Object.fromEntries(updatedColumns) })
     .prepare();
