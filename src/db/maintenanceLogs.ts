@@ -12,6 +12,7 @@ import { getTool } from './tools';
 export interface MaintenanceChange {
   toolId: string;
   previousLastMaintained: CalendarDate | null;
+  lastMaintained: CalendarDate | null;
   insertedLogId?: string;
   deletedLog?: MaintenanceLog;
 }
@@ -46,7 +47,8 @@ export function markToolMaintained(
   date: CalendarDate,
   { now, createId }: WriteContext,
 ): MaintenanceChange | null {
-  const change = { toolId, previousLastMaintained: getLastMaintained(database, toolId) };
+  const previousLastMaintained = getLastMaintained(database, toolId);
+  const change = { toolId, previousLastMaintained, lastMaintained: date };
   const hasDateChanged = updateRecord(database, tools, toolId, { lastMaintained: date }, now);
   if (listMaintenanceLogs(database, toolId).some((log) => log.date === date)) {
     return hasDateChanged ? change : null;
@@ -85,18 +87,21 @@ export function deleteMaintenanceLog(
   const previousLastMaintained = getLastMaintained(database, log.toolId);
   deleteRecord(database, maintenanceLogs, log.id);
   if (log.date === previousLastMaintained) setLastMaintainedToLatestLog(database, log.toolId, now);
-  return { toolId: log.toolId, previousLastMaintained, deletedLog: log };
+  const lastMaintained = getLastMaintained(database, log.toolId);
+  return { toolId: log.toolId, previousLastMaintained, lastMaintained, deletedLog: log };
 }
 
-/** Does nothing if the tool has been deleted since `change`. */
+/** Keeps whatever has been written since `change`, for example by an import. */
 export function revertMaintenanceChange(
   database: Database,
   change: MaintenanceChange,
   now: Instant,
 ): void {
-  const { toolId, previousLastMaintained, insertedLogId, deletedLog } = change;
+  const { toolId, previousLastMaintained, lastMaintained, insertedLogId, deletedLog } = change;
   if (!getTool(database, toolId)) return;
   if (insertedLogId) deleteRecord(database, maintenanceLogs, insertedLogId);
-  if (deletedLog) database.insert(maintenanceLogs).values(deletedLog).run();
-  updateRecord(database, tools, toolId, { lastMaintained: previousLastMaintained }, now);
+  if (deletedLog) database.insert(maintenanceLogs).values(deletedLog).onConflictDoNothing().run();
+  if (getLastMaintained(database, toolId) === lastMaintained) {
+    updateRecord(database, tools, toolId, { lastMaintained: previousLastMaintained }, now);
+  }
 }

@@ -7,6 +7,8 @@ import {
   revertMaintenanceChange,
   saveMaintenanceLog,
 } from '@/db/maintenanceLogs';
+import { updateRecord } from '@/db/records';
+import { tools } from '@/db/schema';
 import { deleteTool, getTool } from '@/db/tools';
 
 import { createTestDatabase } from '../support/database';
@@ -58,6 +60,14 @@ describe('markToolMaintained', () => {
       expect(listLogs()).toEqual(logs);
     },
   );
+
+  test('its revert keeps a lastMaintained that was written afterwards', () => {
+    insertHistory('2024-05-01');
+    const change = markToday();
+    updateRecord(database, tools, toolId, { lastMaintained: '2024-06-05' }, NOW);
+    revertMaintenanceChange(database, change, NOW);
+    expect(getLastMaintained()).toBe('2024-06-05');
+  });
 
   test('its revert keeps a log for today that existed before', () => {
     const logs = insertHistory('2024-05-01', [TODAY]);
@@ -118,6 +128,14 @@ describe('deleteMaintenanceLog', () => {
     revertMaintenanceChange(database, deleteMaintenanceLog(database, logs[0], NOW), NOW);
     expect(listLogs()).toEqual(logs);
     expect(getLastMaintained()).toBe('2024-06-01');
+  });
+
+  test('its revert keeps a row with the same id that was inserted afterwards', () => {
+    const [log] = insertHistory('2024-06-01', ['2024-06-01']);
+    const change = deleteMaintenanceLog(database, log, NOW);
+    const importedLog = insertMaintenanceLog(database, { ...log, note: 'Imported' });
+    revertMaintenanceChange(database, change, NOW);
+    expect(listLogs()).toEqual([importedLog]);
   });
 
   test('its revert restores nothing after the tool is deleted', () => {

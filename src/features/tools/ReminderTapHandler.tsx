@@ -3,7 +3,9 @@ import { StackActions } from 'expo-router/react-navigation';
 import { useEffect, useEffectEvent, useRef } from 'react';
 
 import { getTool } from '@/db/tools';
+import { rebuildReminders } from '@/features/reminders/rebuildReminders';
 import { useServices } from '@/services/services';
+import { clearDialog } from '@/stores/dialog';
 import { showSnackbar } from '@/stores/snackbar';
 
 import { selectToolsSegment } from './list/toolsTabState';
@@ -14,12 +16,15 @@ import { getToolHref } from './toolRoutes';
  * closes. It is a component so that a change of route re-renders nothing else.
  */
 export function ReminderTapHandler(): null {
-  const { database, scheduler } = useServices();
+  const services = useServices();
+  const { database, scheduler } = services;
   const navigation = useNavigation();
   const isEditorOpen = useSegments()[0] === '(modals)';
   const deferredToolIdRef = useRef<string>(null);
 
   const openTool = useEffectEvent((toolId: string) => {
+    // An open dialog follows the focus, so it would seem to be about this tool.
+    clearDialog();
     if (getTool(database, toolId)) return router.navigate(getToolHref(toolId));
     selectToolsSegment('tools');
     // From a stacked screen, `router.navigate` would push a second copy of the tabs.
@@ -28,6 +33,8 @@ export function ReminderTapHandler(): null {
   });
 
   const handleTap = useEffectEvent((toolId: string) => {
+    // A reminder delivered while the app is open is followed by no foreground rebuild.
+    void rebuildReminders(services, { changedToolId: toolId });
     if (!isEditorOpen) return openTool(toolId);
     deferredToolIdRef.current = toolId;
     showSnackbar({ text: 'The tool will open when you’ve finished here.' });

@@ -58,6 +58,21 @@ test('a tap on the detail of another tool opens the tapped tool', async () => {
   expect(queryHeading('Bandsaw')).toBeOnTheScreen();
 });
 
+test('a tap on a reminder delivered in the foreground schedules the next one', async () => {
+  await renderApp(services);
+  jest.setSystemTime(new Date('2024-06-11T09:00:05Z'));
+  services.scheduler.pendingReminders = [];
+  await tapReminder(tool.id);
+  expect(screen.getByText('Reminder on 12 Jun 2024')).toBeOnTheScreen();
+});
+
+test('a tap closes the deletion confirmation of another tool', async () => {
+  await renderToolDetail(services);
+  await pressControl('Delete tool');
+  await tapReminder(tool.id);
+  expect(screen.queryByText('Delete this tool?')).toBeNull();
+});
+
 test('a tap for a deleted tool closes the stacked screens and opens the Tools list', async () => {
   await renderToolDetail(services);
   await tapReminder('deleted-tool');

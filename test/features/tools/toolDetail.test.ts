@@ -45,6 +45,22 @@ test('marking again later on the same day adds no row and says why', async () =>
   expect(screen.getByText('Smoothing plane is already marked for today.')).toBeOnTheScreen();
 });
 
+test('the note of a log saved in a time zone ahead can be edited', async () => {
+  const { id: toolId } = insertTool(services.database);
+  insertMaintenanceLog(services.database, { toolId, date: '2024-06-11' });
+  await renderApp(services, `/tools/${toolId}`);
+  await pressControl(/^Maintained 11 Jun/);
+  await enterText('Note', 'Waxed');
+  await pressControl('Save');
+  expect(getHistoryLabels()).toEqual(['Maintained 11 Jun 2024 · Waxed']);
+});
+
+test('the maintenance editor names the tool', async () => {
+  const { id: toolId } = insertTool(services.database, { name: 'Bandsaw' });
+  await renderApp(services, `/maintenance-editor?toolId=${toolId}`);
+  expect(screen.getByRole('heading', { name: 'Bandsaw' })).toBeOnTheScreen();
+});
+
 describe('history with logs on 1 June and 20 May', () => {
   beforeEach(async () => {
     const { id: toolId } = insertTool(services.database, DUE_LATER);
@@ -88,6 +104,22 @@ describe('history with logs on 1 June and 20 May', () => {
     await pressControl('Delete entry of 1 Jun 2024');
     expect(getHistoryLabels()).toEqual(['Maintained 20 May 2024 · Waxed']);
     expect(screen.getByText('Reminder on 19 Jun 2024')).toBeOnTheScreen();
+  });
+
+  test('one Undo after two consecutive deletions restores both rows and the date', async () => {
+    await pressControl('Delete entry of 1 Jun 2024');
+    await pressControl('Delete entry of 20 May 2024');
+    await pressControl('Undo');
+    expect(getHistoryLabels()).toHaveLength(2);
+    expect(screen.getByText('Reminder on 1 Jul 2024')).toBeOnTheScreen();
+  });
+
+  test('Undo does not restore a row whose snackbar has timed out', async () => {
+    await pressControl('Delete entry of 1 Jun 2024');
+    await advanceTime(10_000);
+    await pressControl('Delete entry of 20 May 2024');
+    await pressControl('Undo');
+    expect(getHistoryLabels()).toEqual(['Maintained 20 May 2024 · Waxed']);
   });
 
   test('Undo restores the deleted row and the reminder', async () => {

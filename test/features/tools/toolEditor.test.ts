@@ -2,7 +2,7 @@ import { screen } from 'expo-router/testing-library';
 
 import { tools } from '@/db/schema';
 
-import { createServicesWithFixedClock, renderToolDetail } from './toolFixtures';
+import { createServicesWithFixedClock, renderToolDetail, saveInterval } from './toolFixtures';
 import { allowLoggedErrors, enterText, pickDate, pressControl } from '../../support/actions';
 import { failWrites, readRows } from '../../support/database';
 import { insertTool } from '../../support/records';
@@ -108,6 +108,12 @@ test('Save without an edit leaves the row unchanged', async () => {
   await pressControl('Edit tool');
   await pressControl('Save');
   expect(readTools()).toEqual([tool]);
+});
+
+test('a lastMaintained saved in a time zone ahead does not block Save', async () => {
+  await renderToolDetail(services, { lastMaintained: '2024-06-11' });
+  await saveInterval('60');
+  expect(readTools()).toMatchObject([{ intervalDays: 60, lastMaintained: '2024-06-11' }]);
 });
 
 test('Delete in the editor removes the tool and returns to the list', async () => {

@@ -47,9 +47,9 @@ test('rows sort by next date, then tools without an interval by name', async () 
     { name: 'Bandsaw', intervalDays: 1, purchaseDate: '2024-06-10' },
   );
   expect(getRowLabels()).toEqual([
-    'Plane · No. 4 · Due 7 Jun 2024 · 3 days overdue',
-    'Bandsaw · Due 11 Jun 2024 · Tomorrow',
-    'Chisels · Due 1 Jul 2024 · In 21 days',
+    'Plane · No. 4 · 7 Jun 2024 · 3 days overdue',
+    'Bandsaw · 11 Jun 2024 · Tomorrow',
+    'Chisels · 1 Jul 2024 · In 21 days',
     'awl · Maintained 5 Jan 2024',
     'Mallet · No interval set',
   ]);
@@ -79,7 +79,7 @@ test('the row button marks the tool maintained and lowers the tab count', async 
   await renderTools(OVERDUE, { ...OVERDUE, name: 'Bandsaw' });
   expect(getTabLabel()).toBe('Tools, 2 overdue');
   await pressControl(MARK_LABEL);
-  expect(getRowLabels()).toContain('Smoothing plane · Due 10 Jul 2024 · In 30 days');
+  expect(getRowLabels()).toContain('Smoothing plane · 10 Jul 2024 · In 30 days');
   expect(getTabLabel()).toBe('Tools, 1 overdue');
 });
 
@@ -90,6 +90,24 @@ test('Undo after a double tap restores lastMaintained and removes the log', asyn
   await pressControl('Undo');
   expect(getTool(services.database, tool.id).lastMaintained).toBe(OVERDUE.lastMaintained);
   expect(readRows(services.database, maintenanceLogs)).toEqual([]);
+});
+
+test('a double tap on the top row marks only that tool', async () => {
+  const [topTool] = await renderTools(OVERDUE, { ...DUE_TODAY, name: 'Bandsaw' });
+  const getTopName = () => getRowLabels()[0].split(' · ')[0];
+  await pressControl(`Mark ${getTopName()} maintained today`);
+  await pressControl(`Mark ${getTopName()} maintained today`);
+  expect(readRows(services.database, maintenanceLogs)).toMatchObject([{ toolId: topTool.id }]);
+});
+
+test('a marked row moves to its sorted index after 2 seconds', async () => {
+  await renderTools(OVERDUE, { ...DUE_TODAY, name: 'Bandsaw' });
+  await pressControl(MARK_LABEL);
+  await advanceTime(2000);
+  expect(getRowLabels()).toEqual([
+    'Bandsaw · 10 Jun 2024 · Today',
+    'Smoothing plane · 10 Jul 2024 · In 30 days',
+  ]);
 });
 
 test('a failed log insert reports the failure and leaves lastMaintained unchanged', async () => {

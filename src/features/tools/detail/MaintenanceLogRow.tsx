@@ -7,28 +7,26 @@ import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { joinDetails } from '@/core/formatter';
 import { spacing } from '@/core/theme';
-import type { MaintenanceLog, Tool } from '@/db/schema';
+import type { MaintenanceLog } from '@/db/schema';
 import { useFormatter } from '@/stores/formatter';
 import { createThemedStyles } from '@/stores/theme';
 
 import { openMaintenanceEditor } from '../toolRoutes';
-import { useMaintenanceActions } from '../useMaintenanceActions';
 
 interface MaintenanceLogRowProps {
-  tool: Tool;
   log: MaintenanceLog;
   isFirst: boolean;
   isLast: boolean;
+  onDelete: (log: MaintenanceLog) => void;
 }
 
 export function MaintenanceLogRow({
-  tool,
   log,
   isFirst,
   isLast,
+  onDelete,
 }: MaintenanceLogRowProps): ReactNode {
   const styles = useStyles();
-  const { deleteLog } = useMaintenanceActions(tool);
   const dateText = useFormatter().formatDate(log.date);
   const note = log.note.trim();
   const noteText = note || 'Add a note';
@@ -41,7 +39,7 @@ export function MaintenanceLogRow({
       </View>
       <Touchable
         label={joinDetails([`Maintained ${dateText}`, noteText])}
-        onPress={() => openMaintenanceEditor({ toolId: tool.id, logId: log.id })}
+        onPress={() => openMaintenanceEditor({ toolId: log.toolId, logId: log.id })}
         style={styles.texts}
       >
         <Text variant="bodyStrong">{dateText}</Text>
@@ -54,7 +52,7 @@ export function MaintenanceLogRow({
         icon={Trash}
         iconSize={18}
         color="textSecondary"
-        onPress={() => deleteLog(log)}
+        onPress={() => onDelete(log)}
       />
     </View>
   );

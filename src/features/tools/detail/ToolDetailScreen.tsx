@@ -17,11 +17,12 @@ import { RemindersOffBanner } from '@/features/reminders/RemindersOffBanner';
 import { useDatabaseQuery } from '@/stores/database';
 
 import { openMaintenanceEditor } from '../toolRoutes';
-import { useMaintenanceActions } from '../useMaintenanceActions';
+import { useMarkMaintained } from '../useMarkMaintained';
 import { MaintenanceCard } from './MaintenanceCard';
 import { MaintenanceLogRow } from './MaintenanceLogRow';
 import { ToolActions } from './ToolActions';
 import { ToolFacts } from './ToolFacts';
+import { useLogDeletion } from './useLogDeletion';
 
 function ToolHeader({ tool, hasLogs }: { tool: Tool; hasLogs: boolean }): ReactNode {
   return (
@@ -58,7 +59,7 @@ function ToolHeader({ tool, hasLogs }: { tool: Tool; hasLogs: boolean }): ReactN
 }
 
 function MarkMaintainedButton({ tool }: { tool: Tool }): ReactNode {
-  const { markMaintained } = useMaintenanceActions(tool);
+  const markMaintained = useMarkMaintained(tool);
   return <Button label="Mark maintained today" icon={Check} onPress={markMaintained} />;
 }
 
@@ -66,6 +67,7 @@ export function ToolDetailScreen(): ReactNode {
   const { toolId } = useLocalSearchParams<{ toolId: string }>();
   const tool = useDatabaseQuery(getTool, toolId);
   const logs = useDatabaseQuery(listMaintenanceLogs, toolId);
+  const deleteLog = useLogDeletion(toolId);
   if (!tool) return <NotFoundScreen noun="tool" />;
 
   return (
@@ -78,10 +80,10 @@ export function ToolDetailScreen(): ReactNode {
         data={logs}
         renderItem={({ item, index }) => (
           <MaintenanceLogRow
-            tool={tool}
             log={item}
             isFirst={index === 0}
             isLast={index === logs.length - 1}
+            onDelete={deleteLog}
           />
         )}
         ListHeaderComponent={<ToolHeader tool={tool} hasLogs={logs.length > 0} />}

@@ -7,12 +7,13 @@ import { TextField } from '@/components/form/TextField';
 import { useEditorForm } from '@/components/form/useEditorForm';
 import { useEditorTarget } from '@/components/form/useEditorTarget';
 import { NotFoundScreen } from '@/components/screen/NotFoundScreen';
+import { Text } from '@/components/Text';
 import { getToday } from '@/core/dates';
 import { getMaintenanceLog, saveMaintenanceLog } from '@/db/maintenanceLogs';
 import { getTool } from '@/db/tools';
 
 import { useToolWrite } from '../useToolWrite';
-import { maintenanceLogFormSchema } from './formSchemas';
+import { createLogFormSchema } from './formSchemas';
 
 export function MaintenanceEditorScreen(): ReactNode {
   const { toolId, logId } = useLocalSearchParams<{ toolId: string; logId?: string }>();
@@ -20,7 +21,7 @@ export function MaintenanceEditorScreen(): ReactNode {
   const tool = useEditorTarget(getTool, toolId);
   const target = useEditorTarget(getMaintenanceLog, logId);
   const form = useEditorForm(
-    maintenanceLogFormSchema,
+    createLogFormSchema(target.record),
     target.record ?? { date: getToday(), note: '' },
   );
   if (!tool.record) return <NotFoundScreen noun="tool" />;
@@ -36,6 +37,9 @@ export function MaintenanceEditorScreen(): ReactNode {
         )
       }
     >
+      <Text role="heading" variant="heading" numberOfLines={2}>
+        {tool.record.name}
+      </Text>
       <DateField control={form.control} name="date" label="Maintained on" isRequired isPastOnly />
       <TextField
         control={form.control}

@@ -15,7 +15,7 @@ import { useDatabaseQuery } from '@/stores/database';
 import { getToolHref } from '../toolRoutes';
 import { useToolDeletion } from '../useToolDeletion';
 import { useToolWrite } from '../useToolWrite';
-import { toolFormSchema } from './formSchemas';
+import { createToolFormSchema } from './formSchemas';
 import { ScheduleFieldGroup } from './ScheduleFieldGroup';
 
 const MIN_PURCHASE_FIELD_WIDTH = 164;
@@ -37,7 +37,10 @@ export function ToolEditorScreen(): ReactNode {
   const sellers = useDatabaseQuery(listToolSellers);
   const writeTool = useToolWrite(target.id);
   const deletion = useToolDeletion(target.id);
-  const form = useEditorForm(toolFormSchema, target.record ?? EMPTY_TOOL_FIELDS);
+  const form = useEditorForm(
+    createToolFormSchema(target.record),
+    target.record ?? EMPTY_TOOL_FIELDS,
+  );
   const { control } = form;
 
   function saveValues(fields: ToolFields): void {

@@ -1,18 +1,29 @@
-import { getToday } from '@/core/dates';
+import type * as z from 'zod';
+
+import { getToday, type CalendarDate } from '@/core/dates';
 import { allowEmpty, calendarDateSchema } from '@/core/records/fields';
-import { maintenanceLogFieldsSchema } from '@/core/records/maintenanceLog';
-import { toolFieldsSchema } from '@/core/records/tool';
+import {
+  maintenanceLogFieldsSchema,
+  type MaintenanceLogFields,
+} from '@/core/records/maintenanceLog';
+import { toolFieldsSchema, type ToolFields } from '@/core/records/tool';
 
-// The record schemas lack this rule, because a backup from a time zone ahead can hold tomorrow.
-const maintenanceDateSchema = calendarDateSchema.refine(
-  (date) => date <= getToday(),
-  'This date is in the future. Choose today or earlier.',
-);
+/** Accepts `savedDate` even in the future, since it may have been saved in a time zone ahead. */
+function createPastDateSchema(savedDate: CalendarDate | null | undefined): z.ZodType<CalendarDate> {
+  return calendarDateSchema.refine(
+    (date) => date <= getToday() || date === savedDate,
+    'This date is in the future. Choose today or earlier.',
+  );
+}
 
-export const toolFormSchema = toolFieldsSchema.extend({
-  lastMaintained: allowEmpty(maintenanceDateSchema),
-});
+export function createToolFormSchema(savedTool?: ToolFields): z.ZodType<ToolFields> {
+  return toolFieldsSchema.extend({
+    lastMaintained: allowEmpty(createPastDateSchema(savedTool?.lastMaintained)),
+  });
+}
 
-export const maintenanceLogFormSchema = maintenanceLogFieldsSchema.extend({
-  date: maintenanceDateSchema,
-});
+export function createLogFormSchema(
+  savedLog?: MaintenanceLogFields,
+): z.ZodType<MaintenanceLogFields> {
+  return maintenanceLogFieldsSchema.extend({ date: createPastDateSchema(savedLog?.date) });
+}

@@ -17,16 +17,22 @@ import { createThemedStyles } from '@/stores/theme';
 import { DueProgress } from '../DueProgress';
 import { getDueStatus } from '../dueStatus';
 import { getToolHref } from '../toolRoutes';
-import { useMaintenanceActions } from '../useMaintenanceActions';
+import { useMarkMaintained } from '../useMarkMaintained';
 
-export function ToolCard({ tool, today }: { tool: ToolSummary; today: CalendarDate }): ReactNode {
+interface ToolCardProps {
+  tool: ToolSummary;
+  today: CalendarDate;
+  onBeforeMark: () => void;
+}
+
+export function ToolCard({ tool, today, onBeforeMark }: ToolCardProps): ReactNode {
   const styles = useStyles();
   const formatter = useFormatter();
-  const { markMaintained } = useMaintenanceActions(tool);
+  const markMaintained = useMarkMaintained(tool);
   const { name, brandModel, lastMaintained } = tool;
   const status = getDueStatus(tool, today, formatter);
   const isMaintainedToday = lastMaintained === today;
-  const scheduleText = status && joinDetails([`Due ${status.dateText}`, status.relativeText]);
+  const scheduleText = status && joinDetails([status.dateText, status.relativeText]);
   const unscheduledText = lastMaintained
     ? `Maintained ${formatter.formatDate(lastMaintained)}`
     : 'No interval set';
@@ -60,7 +66,10 @@ export function ToolCard({ tool, today }: { tool: ToolSummary; today: CalendarDa
         label={`Mark ${name} maintained today`}
         icon={isMaintainedToday ? CheckCheck : Check}
         color={isMaintainedToday ? 'success' : 'primary'}
-        onPress={markMaintained}
+        onPress={() => {
+          onBeforeMark();
+          markMaintained();
+        }}
         style={[styles.button, isMaintainedToday && styles.maintainedButton]}
       />
     </View>
