@@ -23,6 +23,7 @@ export function WorkshopNoteCard({ note }: { note: WorkshopNoteWithPhotos }): Re
   const dateText = formatDate(toCalendarDate(new Date(note.createdAt)));
   const excerpt = note.body.trim().slice(0, EXCERPT_LENGTH);
   const [photo, ...otherPhotos] = note.photos;
+  const badgeText = otherPhotos.length > 0 ? `+${otherPhotos.length}` : null;
   return (
     <Card style={styles.card}>
       <Touchable
@@ -32,11 +33,11 @@ export function WorkshopNoteCard({ note }: { note: WorkshopNoteWithPhotos }): Re
         }
         style={styles.texts}
       >
-        <Text variant="caption" color="textSecondary">
-          {dateText}
-        </Text>
         <Text variant="heading" numberOfLines={2}>
           {note.title}
+        </Text>
+        <Text variant="caption" color="textSecondary">
+          {dateText}
         </Text>
         {excerpt !== '' && (
           <Text variant="small" color="textSecondary" numberOfLines={EXCERPT_LINE_COUNT}>
@@ -46,14 +47,14 @@ export function WorkshopNoteCard({ note }: { note: WorkshopNoteWithPhotos }): Re
       </Touchable>
       {photo && (
         <Touchable
-          label={`View photo of ${note.title}`}
+          label={joinDetails([`View photo of ${note.title}`, badgeText])}
           onPress={() => openPhotoViewer(photo)}
           style={styles.thumbnail}
         >
           <PhotoImage fileUri={photo.fileUri} style={styles.image} />
-          {otherPhotos.length > 0 && (
+          {badgeText && (
             <View style={styles.badge}>
-              <Badge label={`+${otherPhotos.length}`} tone="primary" />
+              <Badge label={badgeText} tone="primary" />
             </View>
           )}
         </Touchable>

@@ -7,7 +7,12 @@ import { TextField } from '@/components/form/TextField';
 import { useEditorForm } from '@/components/form/useEditorForm';
 import { useEditorTarget } from '@/components/form/useEditorTarget';
 import { workshopNoteFieldsSchema } from '@/core/records/workshopNote';
-import { deleteWorkshopNote, getWorkshopNote, saveWorkshopNote } from '@/db/workshopNotes';
+import {
+  deleteWorkshopNote,
+  getWorkshopNote,
+  saveWorkshopNote,
+  type WorkshopNoteWithPhotos,
+} from '@/db/workshopNotes';
 import { editablePhotoSchema, getPhotoChanges } from '@/features/photos/editablePhoto';
 import { PhotoListField } from '@/features/photos/PhotoListField';
 import { SinglePhotoField } from '@/features/photos/SinglePhotoField';
@@ -17,6 +22,12 @@ import { usePhotoWrite } from '@/features/photos/usePhotoWrite';
 const noteFormSchema = workshopNoteFieldsSchema.extend({
   photos: z.array(editablePhotoSchema.nullable()),
 });
+
+function getDeletionMessage({ title, photos }: WorkshopNoteWithPhotos): string {
+  if (photos.length === 0) return `“${title}” will be deleted for good.`;
+  const photoText = photos.length === 1 ? 'photo' : `${photos.length} photos`;
+  return `“${title}” will be deleted for good, with its ${photoText}.`;
+}
 
 export function WorkshopNoteEditorScreen(): ReactNode {
   const { noteId } = useLocalSearchParams<{ noteId?: string }>();
@@ -46,7 +57,7 @@ export function WorkshopNoteEditorScreen(): ReactNode {
       form={form}
       onSave={saveValues}
       deletion={{
-        getMessage: () => `“${title}” will be deleted for good, with any photo it has.`,
+        getMessage: getDeletionMessage,
         onDelete: ({ id }) => writePhotos((database) => deleteWorkshopNote(database, id)),
       }}
     >

@@ -138,8 +138,19 @@ test('deleting a note deletes its photo rows and files', async () => {
   expect([readPhotos(), getFileUris()]).toEqual([[], []]);
 });
 
+test.each([
+  [0, /will be deleted for good\.$/],
+  [1, /with its photo\.$/],
+  [3, /with its 3 photos\.$/],
+])('the deletion confirmation for %i photos matches %s', async (photoCount, expectedText) => {
+  await renderNoteWithPhotos(photoCount);
+  await pressControl(/^Dust extractor/);
+  await pressControl('Delete note');
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
 test('the thumbnail opens the viewer on all photos of the note', async () => {
   await renderNoteWithPhotos(2);
-  await pressControl('View photo of Dust extractor');
+  await pressControl('View photo of Dust extractor · +1');
   expect(screen.getByText('1 of 2')).toBeOnTheScreen();
 });
