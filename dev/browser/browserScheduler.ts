@@ -1,14 +1,11 @@
 import type { Scheduler } from '@/services/scheduler';
 
-/** Tracks which reminders are pending, and delivers none. The prompt is a browser dialog. */
+/** Tracks which reminders are pending, and delivers none. `isDenied` is a final refusal. */
 export function createBrowserScheduler(isDenied: boolean): Scheduler {
   const pendingIds = new Set<string>();
-  let isAllowed = !isDenied;
   return {
-    getPermission: async () => ({ isAllowed, canPrompt: !isAllowed }),
-    async requestPermission() {
-      isAllowed = window.confirm('On a phone, the system asks: allow notifications?');
-    },
+    getPermission: async () => ({ isAllowed: !isDenied, canPrompt: false }),
+    requestPermission: async () => {},
     async scheduleReminder({ toolId }) {
       pendingIds.add(toolId);
       return toolId;
