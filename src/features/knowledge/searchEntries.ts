@@ -1,44 +1,45 @@
-import { createSearch, normalizeSearchText } from '@/core/search';
+import { createSearch } from '@/core/search';
 
 import { REFERENCE_ENTRIES, type RefEntry } from './referenceEntries';
 
 /** American terms and other spellings, keyed by the British term that the entries use. */
 const EQUIVALENT_TERMS = {
+  'bow tie': 'bowtie',
   carcase: 'carcass',
-  dowelled: 'doweled',
+  dowelled: 'doweled doweling dowelling',
   gluing: 'glueing',
   lipping: 'edge banding',
-  mitre: 'miter',
+  mitre: 'miter mitered mitred',
   mortise: 'mortice',
   panelling: 'paneling',
   planer: 'jointer',
   rebate: 'rabbet',
+  shelves: 'shelf',
+  'table top': 'tabletop',
   timber: 'lumber',
   worktop: 'countertop',
 };
 
-function getSearchText({ name, aliases, type, summary, uses }: RefEntry): string {
-  const text = [name, ...aliases, type, summary, uses].join(' ').toLowerCase();
+function toSearchText(fields: string[]): string {
+  const text = fields.join(' ').toLowerCase();
   const equivalents = Object.entries(EQUIVALENT_TERMS).filter(([term]) => text.includes(term));
   return [text, ...equivalents.flat()].join(' ');
 }
 
-function normalizePhrase(text: string): string {
-  return normalizeSearchText(text.replace(/-/g, ' '));
+/** In rank order: the name, then the name and aliases, then all searchable fields. */
+const RANKED_SEARCHES = [
+  ({ name, type }: RefEntry) => [name, type],
+  ({ name, type, aliases }: RefEntry) => [name, type, ...aliases],
+  ({ name, type, aliases, summary, uses }: RefEntry) => [name, type, ...aliases, summary, uses],
+].map((getFields) => createSearch(REFERENCE_ENTRIES, (entry) => toSearchText(getFields(entry))));
+
+/** Words match as substrings, so "mitr" from "mitres" finds both the singular and the plural. */
+function removePluralSuffixes(text: string): string {
+  return text.replace(/(\w{3,}?)e?s\b/gi, '$1');
 }
 
-/** 0 if the name contains `phrase`, 1 if an alias does, otherwise 2. */
-function getMatchRank({ name, aliases }: RefEntry, phrase: string): number {
-  if (normalizePhrase(name).includes(phrase)) return 0;
-  return aliases.some((alias) => normalizePhrase(alias).includes(phrase)) ? 1 : 2;
-}
-
-const filterEntries = createSearch(REFERENCE_ENTRIES, getSearchText);
-
-/** Searches joints and processes, best match first. A hyphen in `query` separates words. */
+/** Searches joints and processes, best match first. A hyphen or " & " in `query` separates words. */
 export function searchEntries(query: string): RefEntry[] {
-  const phrase = normalizePhrase(query);
-  return [...filterEntries(phrase)].sort(
-    (a, b) => getMatchRank(a, phrase) - getMatchRank(b, phrase),
-  );
+  const stemmedQuery = removePluralSuffixes(query.replace(/-| &/g, ' '));
+  return [...new Set(RANKED_SEARCHES.flatMap((findEntries) => findEntries(stemmedQuery)))];
 }

@@ -18,8 +18,24 @@ test.each([
   ['glue up', 'gluing-up'],
   [' HALF-LAP ', 'half-lap'],
   ['half blind', 'half-blind-dovetail'],
+  ['half-lap joint', 'half-lap'],
+  ['mortise & tenon', 'mortise-and-tenon'],
+  ['T&G', 'tongue-and-groove'],
+  ['box joints', 'finger-joint'],
+  ['dadoes', 'housing'],
+  ['MITRES', 'splined-mitre'],
+  ['bowtie', 'butterfly-key'],
+  ['jointer', 'milling'],
 ])('the first result for "%s" is %s', (query, expectedId) => {
   expect(searchIds(query)[0]).toBe(expectedId);
+});
+
+test('the plural "dovetails" ranks the three dovetail joints first', () => {
+  expect(searchIds('dovetails').slice(0, 3)).toEqual([
+    'through-dovetail',
+    'half-blind-dovetail',
+    'sliding-dovetail',
+  ]);
 });
 
 test('a word that occurs only in a summary matches', () => {
