@@ -118,7 +118,7 @@ export function createTongueAndGroove(): Joint {
           [-10, 90, 7],
           [-10, 0, 14],
         ],
-        labels: [{ text: 'Tongue', target: [-6, 90, 8], leader: [-44, 44] }],
+        labels: [{ text: 'Tongue', target: [-5, 90, 10.5], leader: [-44, 44] }],
       },
     ],
   };

@@ -26,8 +26,8 @@ export function createMortiseAndTenon(): Joint {
         ],
         labels: [
           { text: 'Tenon', target: [-20, 22, 54], leader: [48, -52] },
-          { text: 'Cheek', target: [-22, 27.5, 26], leader: [-38, 88] },
-          { text: 'Shoulder', target: [0, 16, 62], leader: [76, -22] },
+          { text: 'Cheek', target: [-22, 27.5, 26], leader: [-52, 78] },
+          { text: 'Shoulder', target: [0, 38, 14], leader: [-4, 64] },
         ],
       },
     ],
@@ -58,8 +58,8 @@ export function createBridleJoint(): Joint {
           [-48, 22, 0],
         ],
         labels: [
-          { text: 'Tenon', target: [-30, 22, 20], leader: [-18, 84] },
-          { text: 'Shoulder', target: [0, 5, 48], leader: [42, -40] },
+          { text: 'Tenon', target: [-26, 22, 34], leader: [56, -62] },
+          { text: 'Shoulder', target: [0, 33, 12], leader: [-4, 58] },
         ],
       },
     ],

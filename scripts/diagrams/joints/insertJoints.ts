@@ -20,7 +20,7 @@ export function createDowelJoint(): Joint {
         material: 'darkWood',
         grainAxis: 'z',
         cavities: dowels,
-        labels: [{ text: 'Hole', target: [0, 21, 11], leader: [34, 90] }],
+        labels: [{ text: 'Hole', target: [0, 21, 16], leader: [34, 96] }],
       },
       {
         solid: subtractSolids(rail, dowels),

@@ -46,6 +46,16 @@ export function LabelledDiagram({ entry }: { entry: RefEntry }): ReactNode {
         >
           {labels.map(({ text, x, y, targetX, targetY }) => (
             <Fragment key={text}>
+              {/* Outlines the leader line, which is as pale as the wood in the dark theme. */}
+              <Line
+                x1={targetX}
+                y1={targetY}
+                x2={x}
+                y2={y}
+                stroke={colors.surface}
+                strokeWidth={2.4}
+                strokeOpacity={0.6}
+              />
               <Line x1={targetX} y1={targetY} x2={x} y2={y} stroke={colors.text} />
               <Circle
                 cx={targetX}
