@@ -21,9 +21,11 @@ interface EntryCardProps {
 
 export function EntryCard({ entry, isSearchResult }: EntryCardProps): ReactNode {
   const styles = useStyles();
+  const termsText =
+    isSearchResult && joinDetails([TYPE_LABELS[entry.type], entry.aliases.join(', ')]);
   return (
     <TouchableCard
-      label={joinDetails([entry.name, TYPE_LABELS[entry.type], entry.uses])}
+      label={joinDetails([entry.name, termsText, entry.uses])}
       onPress={() =>
         router.navigate({ pathname: '/reference/[entryId]', params: { entryId: entry.id } })
       }
@@ -36,10 +38,10 @@ export function EntryCard({ entry, isSearchResult }: EntryCardProps): ReactNode 
         <Text variant="heading">{entry.name}</Text>
         {isSearchResult && (
           <Text variant="captionStrong" color="primary">
-            {joinDetails([TYPE_LABELS[entry.type], entry.aliases.join(', ')])}
+            {termsText}
           </Text>
         )}
-        <Text variant="small" color="textSecondary" numberOfLines={isSearchResult ? 2 : 3}>
+        <Text variant="small" color="textSecondary">
           {entry.uses}
         </Text>
       </View>

@@ -9,34 +9,43 @@ import { renderApp } from '../../support/renderApp';
 const SEARCH_LABEL = 'Search joints and processes';
 const [firstEntry] = REFERENCE_ENTRIES;
 
-function getListedNames(typeLabel) {
-  return getControlNames(new RegExp(` · ${typeLabel} · `)).map((name) => name.split(' · ')[0]);
+function getListedNames(type) {
+  return REFERENCE_ENTRIES.filter((entry) => entry.type === type)
+    .map(({ name }) => name)
+    .filter((name) => screen.queryByText(name));
 }
 
 describe('the list', () => {
   beforeEach(async () => renderApp(await createFakeServices(), '/knowledge'));
 
   test('starts with only joints', () => {
-    expect(getListedNames('Joint')).toContain('Mortise and tenon');
-    expect(getListedNames('Process')).toEqual([]);
+    expect(getListedNames('joint')).toContain('Mortise and tenon');
+    expect(getListedNames('process')).toEqual([]);
   });
 
   test('shows only processes in the Processes segment', async () => {
     await pressControl('Processes', 'radio');
-    expect(getListedNames('Process')).toContain('Milling');
-    expect(getListedNames('Joint')).toEqual([]);
+    expect(getListedNames('process')).toContain('Milling');
+    expect(getListedNames('joint')).toEqual([]);
   });
 
   test('shows matches of both types for a query', async () => {
     await enterText(SEARCH_LABEL, 'shelves');
-    expect(getListedNames('Joint')).toContain('Housing');
-    expect(getListedNames('Process')).toEqual(['Film finishing']);
+    expect(getListedNames('joint')).toContain('Housing');
+    expect(getListedNames('process')).toEqual(['Film finishing']);
+  });
+
+  test('names a search result with its type and aliases, in visible order', async () => {
+    await enterText(SEARCH_LABEL, 'dado');
+    expect(getControlNames(/^Housing/)).toEqual([
+      expect.stringMatching(/^Housing · Joint · dado, trench · Fixed shelves/),
+    ]);
   });
 
   test('returns after Clear filters on a query without matches', async () => {
     await enterText(SEARCH_LABEL, 'welding');
     await pressControl('Clear filters');
-    expect(getListedNames('Joint')).toContain('Mortise and tenon');
+    expect(getListedNames('joint')).toContain('Mortise and tenon');
   });
 
   test('opens the entry of a pressed row', async () => {
