@@ -1,5 +1,7 @@
 import { count, eq, sql } from 'drizzle-orm';
 
+import type { PricedLine } from '@/core/money';
+
 import type { Database } from './database';
 import { hardware, photos, timbers, tools, works, type Work } from './schema';
 
@@ -18,11 +20,6 @@ interface WorkGroup extends Pick<Work, 'status' | 'disposition'> {
   hourHundredths: number;
 }
 
-interface PriceLine {
-  quantity: number;
-  unitPrice: string | null;
-}
-
 const PRICE_STATEMENTS = {
   timber: sql`SELECT ${timbers.quantity}, ${timbers.unitPrice} FROM ${timbers}`,
   tools: sql`SELECT 1 AS quantity, ${tools.purchasePrice} AS unitPrice FROM ${tools}`,
@@ -34,8 +31,8 @@ const PRICE_STATEMENTS = {
 export function listPriceLines(
   database: Database,
   source: keyof typeof PRICE_STATEMENTS,
-): PriceLine[] {
-  return database.all<PriceLine>(PRICE_STATEMENTS[source]);
+): PricedLine[] {
+  return database.all<PricedLine>(PRICE_STATEMENTS[source]);
 }
 
 /** Lists every work, most recently created first. */

@@ -23,7 +23,8 @@ function createLargeBackup(workCount: number): string {
     disposition: DISPOSITIONS[index % DISPOSITIONS.length],
     salePrice: '999999999.99',
     hours: '617.25',
-    startDate: toCalendarDate(subHours(new Date(), index * 6)),
+    // The undated half gives the current month a four-digit count.
+    startDate: index < workCount / 2 ? toCalendarDate(subHours(new Date(), index * 6)) : null,
   }));
   const exportedAt = new Date().toISOString();
   return JSON.stringify({ schemaVersion: 1, exportedAt, ...mapTables(() => []), works });

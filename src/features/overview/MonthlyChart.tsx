@@ -13,8 +13,11 @@ import { OverviewCard } from './OverviewCard';
 
 const MAX_BAR_HEIGHT = 84;
 const BAR_TO_COLUMN_RATIO = 0.64;
-const BAR_RADIUS = 3;
+/** Set per segment, because `stackBorderRadius` has no effect on a stack with a zero value. */
+const TOP_RADII = { borderTopLeftRadius: 3, borderTopRightRadius: 3 };
 const TOP_LABEL_HEIGHT = 20;
+/** BarChart clips at its `width`, and a four-digit count is wider than the last column. */
+const LABEL_OVERFLOW_WIDTH = spacing.sm;
 /** Keeps a single work from drawing a full-height bar. */
 const MIN_SCALE_VALUE = 3;
 /** The screen margin, card padding and card border on both sides. */
@@ -68,10 +71,11 @@ export function MonthlyChart({ monthlyCounts }: { monthlyCounts: MonthlyCount[] 
   const bars = monthlyCounts.map(
     ({ month, finishedCount, unfinishedCount }, index): stackDataItem => ({
       stacks: [
-        { value: finishedCount, color: colors.primary },
+        { value: finishedCount, color: colors.primary, ...(unfinishedCount === 0 && TOP_RADII) },
         {
           value: unfinishedCount,
           color: colors.warningSoft,
+          ...TOP_RADII,
           innerBarComponent: () =>
             unfinishedCount > 0 && <View style={[styles.outline, styles.unfinished]} />,
         },
@@ -99,7 +103,8 @@ export function MonthlyChart({ monthlyCounts }: { monthlyCounts: MonthlyCount[] 
         <View importantForAccessibility="no-hide-descendants" style={styles.chart}>
           <BarChart
             stackData={bars}
-            width={chartWidth}
+            width={chartWidth + LABEL_OVERFLOW_WIDTH}
+            xAxisLength={chartWidth}
             height={MAX_BAR_HEIGHT}
             maxValue={Math.max(MIN_SCALE_VALUE, ...totals)}
             noOfSections={1}
@@ -107,8 +112,6 @@ export function MonthlyChart({ monthlyCounts }: { monthlyCounts: MonthlyCount[] 
             spacing={columnWidth - barWidth}
             initialSpacing={(columnWidth - barWidth) / 2}
             endSpacing={0}
-            stackBorderTopLeftRadius={BAR_RADIUS}
-            stackBorderTopRightRadius={BAR_RADIUS}
             xAxisColor={colors.border}
             yAxisThickness={0}
             yAxisLabelWidth={0}
@@ -131,7 +134,7 @@ const useStyles = createThemedStyles((colors) => ({
   legend: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   legendItem: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   swatch: { width: 10, height: 10, borderRadius: 2 },
-  outline: { flex: 1, borderTopLeftRadius: BAR_RADIUS, borderTopRightRadius: BAR_RADIUS },
+  outline: { flex: 1, ...TOP_RADII },
   finished: { backgroundColor: colors.primary },
   // Outlined, so that the two series differ in more than colour.
   unfinished: {

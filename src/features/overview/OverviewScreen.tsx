@@ -42,7 +42,7 @@ function Statistics({ overview }: { overview: Overview }): ReactNode {
         <>
           <MonthlyChart monthlyCounts={overview.monthlyCounts} />
           <DispositionCard overview={overview} />
-          <Text role="heading" variant="title" style={styles.timelineTitle}>
+          <Text role="heading" variant="heading" style={styles.timelineTitle}>
             Timeline
           </Text>
         </>

@@ -3,7 +3,6 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { joinDetails } from '@/core/formatter';
 import { WORK_STATUSES } from '@/core/records/work';
 import { radii, sizes, spacing, tones } from '@/core/theme';
 import { openWorkList } from '@/features/works/list/workListState';
@@ -18,22 +17,24 @@ const MIN_SINGLE_ROW_WINDOW_WIDTH = 360;
 /** A button for each status, which opens the Works list with that filter. */
 export function StatusCounts({ statusCounts }: Pick<Overview, 'statusCounts'>): ReactNode {
   const { colors } = useTheme();
-  const { formatCount, formatNumber } = useFormatter();
+  const { formatNumber } = useFormatter();
   const { width, fontScale } = useWindowDimensions();
   const flexBasis = width / fontScale >= MIN_SINGLE_ROW_WINDOW_WIDTH ? '20%' : '40%';
   return (
     <View style={styles.buttons}>
       {WORK_STATUSES.map((status) => {
         const { foreground, background } = tones[STATUS_TONES[status]];
+        const countText = formatNumber(statusCounts[status]);
         return (
           <Touchable
             key={status}
-            label={joinDetails([STATUS_LABELS[status], formatCount(statusCounts[status], 'work')])}
+            label={`${countText} ${STATUS_LABELS[status]}`}
+            accessibilityHint="Lists these works"
             onPress={() => openWorkList(status)}
             style={[styles.button, { flexBasis, backgroundColor: colors[background] }]}
           >
             <Text variant="heading" color={foreground}>
-              {formatNumber(statusCounts[status])}
+              {countText}
             </Text>
             <Text variant="captionStrong" color={foreground} isCentered>
               {STATUS_LABELS[status]}

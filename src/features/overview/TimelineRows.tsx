@@ -34,7 +34,9 @@ export function TimelineYearRow({ year }: { year: TimelineYear }): ReactNode {
       aria-label={joinDetails([year.id, workCountText])}
       style={[styles.row, styles.year]}
     >
-      <Text variant="heading">{year.id}</Text>
+      <Text variant="heading" color="primary">
+        {year.id}
+      </Text>
       <View style={styles.rule} />
       <Text variant="small" color="textSecondary">
         {workCountText}

@@ -1,4 +1,4 @@
-import { screen } from 'expo-router/testing-library';
+import { screen, within } from 'expo-router/testing-library';
 
 import { createFakeServices } from '../../fakes/createFakeServices';
 import { getControlNames, pressControl } from '../../support/actions';
@@ -84,11 +84,11 @@ describe('statistics', () => {
     insertWork(database, { status: 'finished', disposition: 'gifted' });
     await renderOverview();
 
-    expect(getControlNames(/ works?$/)).toEqual([
-      'Planned · 1 work',
-      'In progress · 0 works',
-      'Finished · 2 works',
-      'Collected · 0 works',
+    expect(getControlNames(/^\d/)).toEqual([
+      '1 Planned',
+      '0 In progress',
+      '2 Finished',
+      '0 Collected',
     ]);
   });
 
@@ -115,6 +115,17 @@ describe('chart', () => {
     expect(screen.getByRole('img', { name })).toBeVisible();
   });
 
+  test('each of the 12 bars is labelled with its total, including zero', async () => {
+    insertWork(database, { status: 'finished', finishDate: '2026-12-20' });
+    insertWork(database, { status: 'in_progress', startDate: '2026-12-01' });
+    await renderOverview();
+
+    const labels = within(screen.getByRole('img', { name: /^February/ })).getAllByText(/^\d+$/, {
+      includeHiddenElements: true,
+    });
+    expect(labels.map((label) => label.props.children).join(' ')).toBe('0 0 0 0 0 0 0 0 0 0 2 0');
+  });
+
   test('the window advances when the app returns to the foreground in a new month', async () => {
     insertWork(database);
     await renderOverview();
@@ -132,7 +143,7 @@ describe('navigation', () => {
     insertWork(database, { title: 'Oak desk', status: 'planned' });
     await renderOverview();
 
-    await pressControl('Finished · 1 work');
+    await pressControl('1 Finished');
 
     expect(screen).toHavePathname('/');
     expect(getControlNames(/^Oak/)).toEqual([expect.stringMatching(/^Oak stool/)]);
@@ -174,10 +185,7 @@ test('a status changed from the Works tab shows on return to Overview', async ()
   await pressControl('Back');
   await pressControl('Overview', 'tab');
 
-  expect(getControlNames(/Finished/)).toEqual([
-    'Finished · 1 work',
-    'Walnut tray · Finished 31 Jan 2027',
-  ]);
+  expect(getControlNames(/Finished/)).toEqual(['1 Finished', 'Walnut tray · Finished 31 Jan 2027']);
 });
 
 test.each([1, 50])(
