@@ -16,7 +16,7 @@ export interface ScenePart {
   colors: FaceColors;
   grain?: Grain;
   /** Holes that were subtracted from `solid`. Their walls are drawn in shadow. */
-  cavities?: Solid;
+  cavities: Solid;
 }
 
 interface Stroke {
@@ -35,9 +35,9 @@ interface Scene {
   parts: ScenePart[];
   /** The drawing is scaled to fit this rectangle of the SVG canvas. */
   frame: Rectangle;
-  outline?: Stroke;
+  outline: Stroke;
   /** Open polylines, hidden where a part is in front of them. */
-  lines?: SceneLine[];
+  lines: SceneLine[];
 }
 
 // A face is stroked in its own colour to cover the anti-aliasing seams between fragments.
@@ -60,7 +60,7 @@ export function renderScene({
   parts,
   frame,
   outline,
-  lines = [],
+  lines,
 }: Scene): Projection & { markup: string } {
   const frontFaces = getFrontFaces(parts.map((part) => part.solid));
   const projection = fitProjection(
@@ -83,7 +83,7 @@ export function renderScene({
     return [`<path ${attributes.filter(Boolean).join(' ')}/>`];
   }
 
-  const facePaths = visibleParts.flatMap(({ faces, colors, cavities = [] }) => {
+  const facePaths = visibleParts.flatMap(({ faces, colors, cavities }) => {
     const polygonsByColor = new Map<string, Polygon[]>();
     for (const { plane, polygon } of faces) {
       const isInCavity = cavities.some((cell) => clipToRegion(polygon, cell).length > 0);
@@ -100,7 +100,7 @@ export function renderScene({
       : [],
   );
   const outlinePaths = visibleParts.flatMap(({ faces }) =>
-    outline ? renderPath(getOutlineSegments(faces), outline) : [],
+    renderPath(getOutlineSegments(faces), outline),
   );
   const linePaths = lines.flatMap((line) =>
     renderPath(getVisibleSegments(frontFaces, line.vertices), line),
