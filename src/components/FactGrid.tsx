@@ -23,11 +23,12 @@ export function FactGrid({ facts }: { facts: Fact[] }): ReactNode {
   const narrowFactCount = visibleFacts.filter((fact) => !fact.isFullWidth).length;
   const columnCount = Math.min(
     MAX_COLUMN_COUNT,
+    narrowFactCount,
     Math.floor(width / fontScale / WINDOW_WIDTH_PER_COLUMN) || 1,
   );
-  // A single row has nothing to align with, so its cells share the line by their own widths.
+  // One full row shares the line by its cells' own widths, so that it also fits a narrow phone.
   const narrowCellStyle: ViewStyle =
-    narrowFactCount <= MAX_COLUMN_COUNT
+    narrowFactCount === MAX_COLUMN_COUNT
       ? { flexGrow: 1 }
       : { minWidth: `${Math.floor(100 / columnCount)}%` };
   return (
@@ -49,7 +50,7 @@ export function FactGrid({ facts }: { facts: Fact[] }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md, marginRight: -spacing.sm },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md, marginRight: -spacing.md },
   fullWidth: { width: '100%' },
-  cell: { maxWidth: '100%', paddingRight: spacing.sm },
+  cell: { maxWidth: '100%', paddingRight: spacing.md },
 });

@@ -16,7 +16,10 @@ export function toCalendarDate(date: Date): CalendarDate {
 /** Returns local noon on `calendarDate`; daylight saving changes never skip that time. */
 export function toLocalDate(calendarDate: CalendarDate): Date {
   const [year = 0, month = 1, day = 1] = calendarDate.split('-').map(Number);
-  return new Date(year, month - 1, day, 12);
+  const date = new Date(2000, 0, 1, 12);
+  // The constructor would read a year below 100 as one in the 1900s.
+  date.setFullYear(year, month - 1, day);
+  return date;
 }
 
 export function getToday(): CalendarDate {

@@ -5,7 +5,7 @@ import { getToday, toCalendarDate, toLocalDate } from '@/core/dates';
 import { setTimeZone } from '../support/device';
 
 const calendarDates = fc
-  .date({ min: new Date('1950-01-01'), max: new Date('2100-01-01'), noInvalidDate: true })
+  .date({ min: new Date('0001-01-01'), max: new Date('2100-01-01'), noInvalidDate: true })
   .map((date) => date.toISOString().slice(0, 10));
 
 test.each(['America/Los_Angeles', 'Pacific/Auckland', 'America/Sao_Paulo'])(
@@ -27,4 +27,8 @@ test.each([
   setTimeZone(timeZone);
   jest.useFakeTimers({ now: new Date(instant) });
   expect(getToday()).toBe(expected);
+});
+
+test('toLocalDate keeps a year below 100', () => {
+  expect(toLocalDate('0024-05-10').getFullYear()).toBe(24);
 });

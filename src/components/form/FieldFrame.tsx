@@ -5,8 +5,9 @@ import {
   type PropsWithChildren,
   type ReactNode,
   type Ref,
+  type RefObject,
 } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View, type TextInput } from 'react-native';
 
 import { spacing } from '@/core/theme';
 
@@ -20,8 +21,9 @@ interface FieldFrameProps extends PropsWithChildren {
   isRequired?: boolean;
   hint?: string;
   errorMessage?: string;
-  /** The form calls `focus` on its first invalid field. Without a text input, that scrolls to it. */
+  /** The form calls `focus` on its first invalid field. That scrolls to it and focuses `inputRef`. */
   focusRef?: Ref<{ focus: () => void }>;
+  inputRef?: RefObject<TextInput | null>;
 }
 
 /** The label, hint and error around a field's control. */
@@ -31,6 +33,7 @@ export function FieldFrame({
   hint,
   errorMessage,
   focusRef,
+  inputRef,
   children,
 }: FieldFrameProps): ReactNode {
   const isInFieldRow = useContext(IsInFieldRowContext);
@@ -39,7 +42,8 @@ export function FieldFrame({
 
   useImperativeHandle(focusRef, () => ({
     focus() {
-      Keyboard.dismiss();
+      if (inputRef) inputRef.current?.focus();
+      else Keyboard.dismiss();
       if (viewRef.current) scrollIntoView?.(viewRef.current);
     },
   }));

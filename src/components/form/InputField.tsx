@@ -1,6 +1,6 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import { useRef, type PropsWithChildren, type ReactNode } from 'react';
 import type { FieldValues, UseControllerReturn } from 'react-hook-form';
-import { StyleSheet, type TextInputProps } from 'react-native';
+import { StyleSheet, type TextInput, type TextInputProps } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 
 import { spacing } from '@/core/theme';
@@ -55,11 +55,19 @@ export function InputField<Values extends FieldValues>({
 }: InputFieldProps<Values>): ReactNode {
   const { ref, onBlur } = controller.field;
   const { error, isDirty } = controller.fieldState;
+  const inputRef = useRef<TextInput>(null);
   const returnKeyProps = isLastInput ? DONE_KEY_PROPS : NEXT_KEY_PROPS;
   return (
-    <FieldFrame label={label} isRequired={isRequired} hint={hint} errorMessage={error?.message}>
+    <FieldFrame
+      focusRef={ref}
+      inputRef={inputRef}
+      label={label}
+      isRequired={isRequired}
+      hint={hint}
+      errorMessage={error?.message}
+    >
       <InputBox
-        ref={ref}
+        ref={inputRef}
         label={label}
         accessibilityHint={error?.message ?? hint ?? suffix}
         hasError={!!error}
