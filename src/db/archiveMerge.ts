@@ -4,12 +4,16 @@ import type { Instant } from '@/core/dates';
 
 import { ARCHIVE_TABLES, type TableName } from './archive';
 import type { Database } from './database';
-import { categories, photos, steps, works, type Work } from './schema';
+import { categories, photos, steps, works, type Step, type Work } from './schema';
 
 /** The fields of a work that also change without a change of its `updatedAt`. */
 export type WorkState = Pick<Work, 'id' | 'lastActivityAt' | 'coverPhotoId'>;
 
-const ORDER_SCOPES = { steps: steps.workId, photos: photos.ownerId };
+const PARENT_ID_COLUMNS = { steps: steps.workId, photos: photos.ownerId };
+
+export type OrderedTableName = keyof typeof PARENT_ID_COLUMNS;
+export type OrderedRow = Pick<Step, 'id' | 'order' | 'createdAt'>;
+export type OrderChange = Pick<Step, 'id' | 'order'>;
 
 /** Maps the id of each row of `tableName` to its `updatedAt`. */
 export function readUpdateTimes(database: Database, tableName: TableName): Map<string, Instant> {
@@ -56,28 +60,30 @@ export function releaseCategoryNames(database: Database, categoryIds: string[]):
     .run();
 }
 
-/**
- * Renumbers the rows of each parent that has two rows with the same `order`; the older one comes
- * first. This is not the user's edit, so `updatedAt` stays.
- */
-export function renumberOrderCollisions(
+export function readOrderedRows(
   database: Database,
-  tableName: keyof typeof ORDER_SCOPES,
+  tableName: OrderedTableName,
+  parentIds: string[],
+): (OrderedRow & { parentId: string })[] {
+  const table = ARCHIVE_TABLES[tableName];
+  const parentId = PARENT_ID_COLUMNS[tableName];
+  return database.all(sql`
+    SELECT ${table.id}, ${table.order}, ${table.createdAt}, ${parentId} AS parentId FROM ${table}
+    WHERE ${parentId} IN (SELECT value FROM json_each(${JSON.stringify(parentIds)}))
+  `);
+}
+
+/** Renumbering is not the user's edit, so `updatedAt` stays. */
+export function setOrders(
+  database: Database,
+  tableName: OrderedTableName,
+  orderChanges: OrderChange[],
 ): void {
   const table = ARCHIVE_TABLES[tableName];
-  const parentId = ORDER_SCOPES[tableName];
-  database.run(sql`
-    UPDATE ${table} SET "order" = ranked.rowNumber - 1
-    FROM (
-      SELECT ${table.id}, row_number() OVER (
-        PARTITION BY ${parentId} ORDER BY ${table.order}, ${table.createdAt}, rowid
-      ) AS rowNumber
-      FROM ${table}
-      WHERE ${parentId} IN (
-        SELECT ${parentId} FROM ${table}
-        GROUP BY ${parentId} HAVING count(*) > count(DISTINCT ${table.order})
-      )
-    ) AS ranked
-    WHERE ranked.id = ${table.id}
-  `);
+  const statement = database
+    .update(table)
+    .set({ order: sql`${sql.placeholder('order')}` })
+    .where(eq(table.id, sql.placeholder('id')))
+    .prepare();
+  for (const orderChange of orderChanges) statement.run(orderChange);
 }

@@ -12,8 +12,8 @@ import {
   readUpdateTimes,
   readWorkStates,
   releaseCategoryNames,
-  renumberOrderCollisions,
   setActivityTimes,
+  setOrders,
   type WorkState,
 } from '@/db/archiveMerge';
 import type { Database } from '@/db/database';
@@ -21,6 +21,7 @@ import { assignMissingCovers } from '@/db/workPhotos';
 
 import type { Backup } from './backupFormat';
 import { findCategoryAliases } from './findCategoryAliases';
+import { listOrderChanges } from './mergeOrder';
 
 /** What became of the file's records. */
 export type ImportReport = Record<'added' | 'updated' | 'unchanged', RecordCounts>;
@@ -110,6 +111,8 @@ export function mergeBackup(database: Database, backup: Backup): ImportReport {
   changes = resolveCategoryConflicts(changes, readCategoryNames(database));
   changes = resolvePhotoConflicts(changes, readPhotoFileUris(database));
   changes = keepWorkStates(changes, storedWorks);
+  const stepOrders = listOrderChanges(database, 'steps', backup, changes);
+  const photoOrders = listOrderChanges(database, 'photos', backup, changes);
 
   const renamedCategoryIds = changes.categories
     .map(({ id }) => id)
@@ -117,8 +120,8 @@ export function mergeBackup(database: Database, backup: Backup): ImportReport {
   releaseCategoryNames(database, renamedCategoryIds);
   upsertArchive(database, changes);
   setActivityTimes(database, selectLaterActivity(backup, storedWorks));
-  renumberOrderCollisions(database, 'steps');
-  renumberOrderCollisions(database, 'photos');
+  setOrders(database, 'steps', stepOrders);
+  setOrders(database, 'photos', photoOrders);
   assignMissingCovers(database);
   return createReport(backup, changes, storedTimes);
 }

@@ -1,0 +1,100 @@
+import { listSteps, moveStep, saveStep } from '@/db/steps';
+
+import { exportText, mergeText } from './backupFixtures';
+import { createTestDatabase } from '../../support/database';
+import { insertStep, insertWork } from '../../support/records';
+
+let local;
+let remote;
+let workId;
+let editCount;
+
+beforeEach(async () => {
+  local = await createTestDatabase();
+  remote = await createTestDatabase();
+  workId = insertWork(remote, insertWork(local)).id;
+  editCount = 0;
+});
+
+function getNextInstant() {
+  editCount += 1;
+  return new Date(Date.UTC(2025, 0, editCount)).toISOString();
+}
+
+function appendSteps(database, titles) {
+  for (const title of titles) {
+    const createdAt = getNextInstant();
+    const order = listSteps(database, workId).length;
+    insertStep(database, { workId, title, order, createdAt, updatedAt: createdAt });
+  }
+}
+
+function editDescription(database, title) {
+  const { id } = listSteps(database, workId).find((step) => step.title === title);
+  saveStep(database, id, { workId, title, description: 'Edited', at: null }, getNextInstant());
+}
+
+function listTitles(database) {
+  return listSteps(database, workId).map((step) => step.title);
+}
+
+describe('after a merge has renumbered the steps of two databases', () => {
+  const MERGED_TITLES = ['local 1', 'local 2', 'remote 1', 'remote 2', 'remote 3'];
+
+  beforeEach(() => {
+    appendSteps(local, ['local 1', 'local 2']);
+    appendSteps(remote, ['remote 1', 'remote 2', 'remote 3']);
+    mergeText(local, exportText(remote));
+  });
+
+  test('merging back gives both the same order', () => {
+    mergeText(remote, exportText(local));
+    expect([listTitles(local), listTitles(remote)]).toEqual([MERGED_TITLES, MERGED_TITLES]);
+  });
+
+  test('a step appended in the file comes last', () => {
+    appendSteps(remote, ['remote 4']);
+    mergeText(local, exportText(remote));
+    expect(listTitles(local).at(-1)).toBe('remote 4');
+  });
+
+  test('a description edited in the file moves no step', () => {
+    const expectedTitles = listTitles(local);
+    editDescription(remote, 'remote 3');
+    mergeText(local, exportText(remote));
+    expect(listTitles(local)).toEqual(expectedTitles);
+  });
+});
+
+describe('with four steps in both databases', () => {
+  beforeEach(() => {
+    appendSteps(local, ['a', 'b', 'c', 'd']);
+    mergeText(remote, exportText(local));
+  });
+
+  test('a step inserted in each database keeps its position', () => {
+    appendSteps(local, ['local']);
+    moveStep(local, workId, 4, 0, getNextInstant());
+    appendSteps(remote, ['remote']);
+    moveStep(remote, workId, 4, 3, getNextInstant());
+    mergeText(local, exportText(remote));
+    expect(listTitles(local)).toEqual(['local', 'a', 'b', 'c', 'remote', 'd']);
+  });
+
+  test('a swap in each database is kept, although appended steps collide', () => {
+    moveStep(local, workId, 0, 1, getNextInstant());
+    moveStep(remote, workId, 2, 3, getNextInstant());
+    appendSteps(local, ['local']);
+    appendSteps(remote, ['remote']);
+    mergeText(local, exportText(remote));
+    expect(listTitles(local)).toEqual(['b', 'a', 'd', 'c', 'local', 'remote']);
+  });
+
+  test('new steps that the file has reordered stay in that order', () => {
+    appendSteps(local, ['local']);
+    appendSteps(remote, ['older', 'newer']);
+    moveStep(remote, workId, 5, 4, getNextInstant());
+    mergeText(local, exportText(remote));
+    expect(listTitles(local).slice(4)).toEqual(['local', 'newer', 'older']);
+  });
+});
