@@ -27,6 +27,17 @@ export function checkBackupSize(byteCount: number): void {
   }
 }
 
+function decodeText(bytes: Uint8Array): string {
+  try {
+    // Without `fatal`, each invalid byte would be imported as U+FFFD.
+    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+  } catch {
+    throw new InvalidBackupError(
+      'It isn’t a Kerfbook backup, or its text is damaged. If you edited it, save it as UTF-8.',
+    );
+  }
+}
+
 function parseJson(text: string): unknown {
   if (text.trim() === '') throw new InvalidBackupError('It is empty.');
   try {
@@ -57,7 +68,7 @@ function parseEnvelope(json: unknown): z.output<typeof envelopeSchema> {
 /** Validates the UTF-8 JSON in `bytes`. Throws an `InvalidBackupError` for the first fault. */
 export function parseBackup(bytes: Uint8Array): Backup {
   checkBackupSize(bytes.length);
-  const envelope = parseEnvelope(parseJson(new TextDecoder().decode(bytes)));
+  const envelope = parseEnvelope(parseJson(decodeText(bytes)));
   const idsWithoutUpdatedAt = new Set<string>();
 
   function parseRecords<Fields extends RecordMetadata>(

@@ -74,6 +74,11 @@ describe('an invalid file', () => {
     expect(() => parseContent(`// Mine\n${createBackupText()}`)).toThrow('incomplete or damaged');
   });
 
+  test('in Latin-1 is refused instead of losing its accented letters', () => {
+    const text = createBackupText((json) => (json.timbers[0].species = 'Lärche'));
+    expect(() => parseContent(Buffer.from(text, 'latin1'))).toThrow('UTF-8');
+  });
+
   test('with a newer schemaVersion is reported as newer, whatever its other keys', () => {
     expect(() => parseContent('{"schemaVersion":2}')).toThrow('a newer version of Kerfbook');
   });
