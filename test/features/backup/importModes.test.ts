@@ -4,6 +4,7 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { readArchive } from '@/db/archive';
 import { maintenanceLogs, works } from '@/db/schema';
 import { usePreferences } from '@/stores/preferences';
+import { showSnackbar } from '@/stores/snackbar';
 
 import { confirmReplace, pickImportFile } from './backupActions';
 import { createBackupText, exportText, SETTINGS } from './backupFixtures';
@@ -73,6 +74,16 @@ describe.each([
     expect(screen.getByText('Import complete')).toBeVisible();
   });
 
+  test('removes an Undo that was offered before it', async () => {
+    await pickImportFile(services, BACKUP_TEXT);
+    const action = { label: 'Undo', onPress: jest.fn() };
+    await act(async () => showSnackbar({ text: 'Deleted', action }));
+
+    await runImport();
+
+    expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+  });
+
   test('of a tool with an interval requests the notification permission', async () => {
     services.scheduler.permission = PROMPTABLE;
 
@@ -92,6 +103,28 @@ describe('Merge', () => {
     expect(screen.getByText('Importing…')).toBeVisible();
     expect(readRows(services.database, works)).toHaveLength(1);
     await advanceTime();
+  });
+
+  test('ignores Back while it is working', async () => {
+    await pickImportFile(services, BACKUP_TEXT);
+    await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Merge' })));
+
+    await pressControl('Back');
+
+    expect(screen.getByText('Import complete')).toBeVisible();
+  });
+
+  test('runs once after a double press', async () => {
+    await pickImportFile(services, BACKUP_TEXT);
+    const button = screen.getByRole('button', { name: 'Merge' });
+
+    await act(async () => {
+      fireEvent.press(button);
+      fireEvent.press(button);
+    });
+    await advanceTime();
+
+    expect(screen.getByLabelText(/^Added: 11/)).toBeVisible();
   });
 
   test('reports what was added, updated and left alone', async () => {

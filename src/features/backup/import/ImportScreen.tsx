@@ -1,3 +1,4 @@
+import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 
@@ -46,6 +47,8 @@ function ImportProgress({ title }: { title: string }): ReactNode {
 
 export function ImportScreen(): ReactNode {
   const state = useImportState();
+  // Back cannot cancel an import, and would hide its result.
+  usePreventRemove(state.phase === 'importing', () => {});
   // Leaving the screen releases the parsed file.
   useEffect(() => () => setImportState({ phase: 'idle' }), []);
 

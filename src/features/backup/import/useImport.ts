@@ -47,6 +47,8 @@ export function useImport(backup: Backup): (mode: ImportMode) => void {
         mode === 'merge'
           ? write((database) => mergeBackup(database, backup))
           : await replaceRecords();
+      // Presses queue up while the write blocks the JS thread. They must not reach the result screen.
+      await waitForPaint();
       setImportState({ phase: 'done', mode, report });
     } catch (error) {
       setImportState(previewState);
