@@ -19,14 +19,16 @@ function writeBackupFile(fields: object): string {
 test('settings', async ({ page }) => {
   await page.goto('/settings');
   await captureScreen(page, 'settings');
-  await pressControl(page, /^Currency/);
-  await captureScreen(page, 'currency-picker');
-  await enterText(page, 'Search currencies', 'bosnia');
-  await pressControl(page, /BAM$/, 'radio');
   await page.getByText(/has no account/).scrollIntoViewIfNeeded();
   await captureScreen(page, 'settings-end');
   await pressControl(page, 'Restore photos from a folder');
   await captureScreen(page, 'restore-photos-empty');
+  await pressControl(page, 'Done');
+  await pressControl(page, /^Currency/);
+  await captureScreen(page, 'currency-picker');
+  await enterText(page, 'Search currencies', 'bosnia');
+  await pressControl(page, /BAM$/, 'radio');
+  await captureScreen(page, 'settings-long-currency');
 });
 
 test('invalid import', async ({ page }) => {

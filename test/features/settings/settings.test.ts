@@ -1,9 +1,10 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from 'expo-router/testing-library';
 
 import { REFERENCE_CONTENT_VERSION } from '@/features/knowledge/referenceEntries';
 
 import { createFakeServices } from '../../fakes/createFakeServices';
-import { enterText, getControlNames, pressControl } from '../../support/actions';
+import { allowLoggedErrors, enterText, getControlNames, pressControl } from '../../support/actions';
 import { setDeviceLocale } from '../../support/device';
 import { insertWork } from '../../support/records';
 import { renderApp, restartApp } from '../../support/renderApp';
@@ -51,6 +52,16 @@ test('choosing inches shows lengths in inches after a restart', async () => {
   await restartApp(services, `/works/${work.id}`);
 
   expect(screen.getByText(/10″/)).toBeVisible();
+});
+
+test('a preference that cannot be persisted is reported', async () => {
+  allowLoggedErrors();
+  await renderApp(services, '/settings');
+  AsyncStorage.setItem.mockRejectedValueOnce(new Error('ENOSPC'));
+
+  await pressControl('Inches', 'radio');
+
+  expect(screen.getByText(/That didn’t work/)).toBeVisible();
 });
 
 test('choosing a currency relabels an amount without converting it', async () => {
