@@ -44,9 +44,14 @@ export const calendarDateSchema = z.union(
 );
 
 /** An instant, converted to UTC with milliseconds so that instants compare as strings. */
-export const instantSchema = z.iso
-  .datetime({ offset: true })
-  .transform((text) => (/\.\d{3}Z$/.test(text) ? text : new Date(text).toISOString()));
+export const instantSchema = z
+  .union([
+    z.iso.datetime({ offset: true }),
+    z.iso.datetime({ offset: true, precision: z.TimePrecision.Minute }),
+  ])
+  .transform((text) => (/\.\d{3}Z$/.test(text) ? text : new Date(text).toISOString()))
+  // An offset can move the year out of four digits, to a form that this schema would then refuse.
+  .refine((instant) => /^\d{4}-/.test(instant), 'Use a year from 0 to 9999.');
 
 export const quantitySchema = z
   .number(NUMBER_MESSAGE)
