@@ -35,4 +35,6 @@ module.exports = {
   projects: [createProject('ios', iosPreset), createProject('android', androidPreset)],
   // The first screen test of a file loads, and on a cold cache transforms, the whole app.
   testTimeout: 180_000,
+  // Each screen test file leaves a copy of the app in its worker's heap.
+  workerIdleMemoryLimit: '800MB',
 };
