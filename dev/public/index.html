@@ -26,6 +26,11 @@
       [tabindex='-1'] {
         outline: none;
       }
+      /* A covered screen keeps its layout on a phone. Without one, a list would mount every row. */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>
