@@ -14,7 +14,8 @@ interface XmlElement {
 }
 
 interface NativeConfig {
-  androidPermissions: (string | undefined)[];
+  requestedPermissions: (string | undefined)[];
+  removedPermissions: (string | undefined)[];
   androidApplication: XmlElement;
   iosEntitlements: Record<string, unknown>;
   iosInfoPlist: Record<string, unknown>;
@@ -27,10 +28,11 @@ function introspectConfig(variant: string): NativeConfig {
   });
   const { android, ios } = JSON.parse(json)._internal.modResults;
   const permissions: XmlElement[] = android.manifest.manifest['uses-permission'];
+  const isRemoved = ({ $ }: XmlElement): boolean => $['tools:node'] === 'remove';
+  const getName = ({ $ }: XmlElement): string | undefined => $['android:name'];
   return {
-    androidPermissions: permissions
-      .filter(({ $ }) => $['tools:node'] !== 'remove')
-      .map(({ $ }) => $['android:name']),
+    requestedPermissions: permissions.filter((permission) => !isRemoved(permission)).map(getName),
+    removedPermissions: permissions.filter(isRemoved).map(getName),
     androidApplication: android.manifest.manifest.application[0],
     iosEntitlements: ios.entitlements,
     iosInfoPlist: ios.infoPlist,
@@ -47,18 +49,20 @@ function getOutputSize(path: string): number {
 
 const release = introspectConfig('');
 
+// Gradle merges in the libraries' manifests, and expo-image's declares INTERNET. Absence from the
+// app's manifest is therefore not enough: only tools:node="remove" keeps a permission out.
 for (const permission of [
   INTERNET,
   'android.permission.RECORD_AUDIO',
   'android.permission.SYSTEM_ALERT_WINDOW',
 ]) {
-  void test(`the release manifest lacks ${permission}`, () => {
-    assert.ok(!release.androidPermissions.includes(permission));
+  void test(`the release manifest removes ${permission}`, () => {
+    assert.ok(release.removedPermissions.includes(permission));
   });
 }
 
 void test('the development manifest has INTERNET', () => {
-  assert.ok(introspectConfig('development').androidPermissions.includes(INTERNET));
+  assert.ok(introspectConfig('development').requestedPermissions.includes(INTERNET));
 });
 
 void test('android:allowBackup is false', () => {
