@@ -81,7 +81,7 @@ module.exports = defineConfig([
           })),
           patterns: [
             {
-              regex: '^(\\.\\./)+(dev|test|scripts)/',
+              regex: '(^|/)\\.\\./(dev|test|scripts)(/|$)',
               message: 'The app must build without dev/, test/ and scripts/.',
             },
           ],
