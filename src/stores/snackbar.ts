@@ -7,7 +7,10 @@ interface SnackbarMessage {
   isError?: boolean;
 }
 
-export const useSnackbar = create<{ message: SnackbarMessage | null }>(() => ({ message: null }));
+export const useSnackbar = create<{ message: SnackbarMessage | null; shownAtMs: number }>(() => ({
+  message: null,
+  shownAtMs: 0,
+}));
 
 export function hideSnackbar(): void {
   useSnackbar.setState({ message: null });
@@ -15,7 +18,7 @@ export function hideSnackbar(): void {
 
 /** Shows `message` on whichever screen is focused, so it outlives the screen that raised it. */
 export function showSnackbar(message: SnackbarMessage): void {
-  useSnackbar.setState({ message });
+  useSnackbar.setState({ message, shownAtMs: Date.now() });
   AccessibilityInfo.announceForAccessibility(
     message.action ? `${message.text} ${message.action.label} is available.` : message.text,
   );
