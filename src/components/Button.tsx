@@ -8,6 +8,7 @@ import { useTheme } from '@/stores/theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useIsTextLarge } from './useIsTextLarge';
 
 const VARIANTS = {
   /** The screen's main action, 56 dp high. */
@@ -38,6 +39,7 @@ export function Button({
   style,
 }: ButtonProps): ReactNode {
   const { colors } = useTheme();
+  const isTextLarge = useIsTextLarge();
   const { foreground, background } = VARIANTS[variant];
   const isMain = variant === 'main';
   return (
@@ -54,7 +56,9 @@ export function Button({
       ]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[foreground]} />}
-      {!isBusy && icon && <Icon icon={icon} color={foreground} size={isMain ? 22 : 18} />}
+      {!isBusy && !isTextLarge && icon && (
+        <Icon icon={icon} color={foreground} size={isMain ? 22 : 18} />
+      )}
       <Text
         variant={isMain ? 'bodyStrong' : 'smallStrong'}
         color={foreground}
@@ -78,6 +82,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
     borderRadius: radii.control,
   },
-  main: { minHeight: sizes.mainAction, paddingHorizontal: spacing.xl },
+  main: { minHeight: sizes.mainAction },
   label: { flexShrink: 1 },
 });

@@ -9,6 +9,7 @@ import { sizes, spacing } from '@/core/theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useIsTextLarge } from './useIsTextLarge';
 
 export interface ListRowProps {
   label: string;
@@ -35,6 +36,7 @@ export function ListRow({
   isDisabled,
   onPress,
 }: ListRowProps): ReactNode {
+  const isTextLarge = useIsTextLarge();
   return (
     <Touchable
       role={isSelected === undefined ? 'button' : 'radio'}
@@ -50,12 +52,12 @@ export function ListRow({
         <Text
           variant={isSelected ? 'bodyStrong' : 'body'}
           color={isDestructive ? 'danger' : 'text'}
-          numberOfLines={2}
+          numberOfLines={isTextLarge ? 4 : 2}
         >
           {label}
         </Text>
         {!!detail && (
-          <Text variant="small" color="textSecondary" numberOfLines={3}>
+          <Text variant="small" color="textSecondary" numberOfLines={isTextLarge ? 8 : 3}>
             {detail}
           </Text>
         )}

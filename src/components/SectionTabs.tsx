@@ -7,6 +7,7 @@ import { createThemedStyles } from '@/stores/theme';
 import type { Option } from './SegmentedControl';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useIsTextLarge } from './useIsTextLarge';
 
 interface SectionTabsProps<Value> {
   tabs: (Option<Value> & { count: number })[];
@@ -14,16 +15,17 @@ interface SectionTabsProps<Value> {
   onChange: (value: Value) => void;
 }
 
-/** Underlined tabs with item counts. They scroll sideways when large text does not fit. */
+/** Underlined tabs with item counts. Large text wraps them, and long counts scroll sideways. */
 export function SectionTabs<Value>({ tabs, value, onChange }: SectionTabsProps<Value>): ReactNode {
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
   return (
     <ScrollView
       role="tablist"
       horizontal
       alwaysBounceHorizontal={false}
       showsHorizontalScrollIndicator={false}
-      contentContainerStyle={styles.tabs}
+      contentContainerStyle={isTextLarge ? styles.wrappedTabs : styles.tabs}
     >
       {tabs.map((tab) => {
         const isSelected = tab.value === value;
@@ -49,6 +51,7 @@ export function SectionTabs<Value>({ tabs, value, onChange }: SectionTabsProps<V
 
 const useStyles = createThemedStyles((colors) => ({
   tabs: { flexGrow: 1 },
+  wrappedTabs: { width: '100%', flexWrap: 'wrap' },
   tab: {
     flexGrow: 1,
     minHeight: sizes.touchTarget,

@@ -6,6 +6,7 @@ import { createThemedStyles } from '@/stores/theme';
 
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useIsTextLarge } from './useIsTextLarge';
 
 export interface Option<Value> {
   value: Value;
@@ -25,7 +26,7 @@ interface SegmentedControlProps<Value> {
   onChange: (value: Value) => unknown;
 }
 
-/** Segments that do not fit on one line form two columns. */
+/** Segments that do not fit on one line form two columns. Large text wraps at its own widths. */
 export function SegmentedControl<Value>({
   label,
   options,
@@ -33,8 +34,9 @@ export function SegmentedControl<Value>({
   onChange,
 }: SegmentedControlProps<Value>): ReactNode {
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
   const [hasWrapped, setHasWrapped] = useState(false);
-  const hasTwoColumns = options.length === 2 || hasWrapped;
+  const hasTwoColumns = !isTextLarge && (options.length === 2 || hasWrapped);
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map((option) => {

@@ -4,6 +4,9 @@ import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } fro
 import { typography, type ColorName, type TextVariant } from '@/core/theme';
 import { useTheme } from '@/stores/theme';
 
+// Larger styles grow less, as the system's own do, so that their words still fit a line.
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = { title: 1.5, heading: 1.7 };
+
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorName;
@@ -23,7 +26,7 @@ export function Text({
   const { colors } = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={variant === 'title' ? 1.5 : 2}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? 2}
       style={[
         typography[variant],
         { color: colors[color] },

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { TouchableCard } from '@/components/Card';
 import { Text } from '@/components/Text';
+import { useIsTextLarge } from '@/components/useIsTextLarge';
 import { joinDetails } from '@/core/formatter';
 import { radii, spacing } from '@/core/theme';
 import { createThemedStyles } from '@/stores/theme';
@@ -21,6 +22,7 @@ interface EntryCardProps {
 
 export function EntryCard({ entry, isSearchResult }: EntryCardProps): ReactNode {
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
   const termsText =
     isSearchResult && joinDetails([TYPE_LABELS[entry.type], entry.aliases.join(', ')]);
   return (
@@ -29,7 +31,7 @@ export function EntryCard({ entry, isSearchResult }: EntryCardProps): ReactNode 
       onPress={() =>
         router.navigate({ pathname: '/reference/[entryId]', params: { entryId: entry.id } })
       }
-      style={styles.card}
+      style={[styles.card, !isTextLarge && styles.row]}
     >
       <View aria-hidden style={styles.thumbnail}>
         <DiagramImage entry={entry} style={styles.image} />
@@ -50,13 +52,15 @@ export function EntryCard({ entry, isSearchResult }: EntryCardProps): ReactNode 
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  card: { flexDirection: 'row', gap: spacing.md, padding: spacing.sm },
+  card: { gap: spacing.md, padding: spacing.sm },
+  row: { flexDirection: 'row' },
   thumbnail: {
+    alignItems: 'center',
     justifyContent: 'center',
     padding: spacing.sm,
     borderRadius: radii.photo,
     backgroundColor: colors.background,
   },
   image: { width: 88, height: 84 },
-  texts: { flex: 1, justifyContent: 'center', gap: 2, paddingRight: spacing.xs },
+  texts: { flexGrow: 1, flexShrink: 1, justifyContent: 'center', gap: 2, paddingRight: spacing.xs },
 }));

@@ -64,7 +64,8 @@ export function PhotoSourceButtons({ intake, isMainAction }: PhotoSourceButtonsP
 
 const useStyles = createThemedStyles((colors) => ({
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  button: { flexGrow: 1, flexShrink: 1 },
+  // This padding keeps the library label on one line beside a preview at 320 dp.
+  button: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 6 },
   mainButton: { flex: 1 },
   mainIconButton: { width: sizes.mainAction, height: 'auto' },
   progress: {

@@ -3,6 +3,7 @@ import { useController, useFormContext, type FieldValues } from 'react-hook-form
 import { StyleSheet, View } from 'react-native';
 
 import type { FieldProps } from '@/components/form/fieldProps';
+import { useIsTextLarge } from '@/components/useIsTextLarge';
 import { sizes, spacing } from '@/core/theme';
 
 import type { EditablePhoto } from './editablePhoto';
@@ -27,13 +28,14 @@ export function SinglePhotoField<Values extends FieldValues>({
   name,
   fallbackFileUri,
 }: SinglePhotoFieldProps<Values>): ReactNode {
+  const isTextLarge = useIsTextLarge();
   const { getValues } = useFormContext<Values>();
   const { field } = useController({ control, name });
   const photo: EditablePhoto | null = field.value;
   const intake = usePhotoIntake({ limit: 1, onPhoto: field.onChange, getDraftValues: getValues });
 
   return (
-    <View style={styles.field}>
+    <View style={[styles.field, !isTextLarge && styles.row]}>
       <View style={styles.preview}>
         {photo ? (
           <RemovablePhoto
@@ -45,7 +47,7 @@ export function SinglePhotoField<Values extends FieldValues>({
           <PhotoImage fileUri={fallbackFileUri} style={styles.preview} />
         )}
       </View>
-      <View style={styles.buttons}>
+      <View style={!isTextLarge && styles.rowButtons}>
         <PhotoSourceButtons intake={intake} />
       </View>
     </View>
@@ -53,7 +55,8 @@ export function SinglePhotoField<Values extends FieldValues>({
 }
 
 const styles = StyleSheet.create({
-  field: { flexDirection: 'row', gap: spacing.md },
+  field: { gap: spacing.sm },
+  row: { flexDirection: 'row' },
   preview: { width: PREVIEW_SIZE, height: PREVIEW_SIZE },
-  buttons: { flex: 1, justifyContent: 'center' },
+  rowButtons: { flex: 1, justifyContent: 'center' },
 });

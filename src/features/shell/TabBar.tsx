@@ -1,16 +1,20 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { radii, sizes, spacing } from '@/core/theme';
 import { createThemedStyles, useTheme } from '@/stores/theme';
 
+// The width that the five labels need at the default text size.
+const MIN_BAR_WIDTH = 300;
+
 /** Reads each tab's `title`, `tabBarIcon`, `tabBarBadge` and `tabBarAccessibilityLabel`. */
 export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
+  const { width } = useWindowDimensions();
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {state.routes.map((route, index) => {
@@ -39,7 +43,7 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
               color={color}
               numberOfLines={1}
               adjustsFontSizeToFit
-              maxFontSizeMultiplier={1.2}
+              maxFontSizeMultiplier={Math.max(1, width / MIN_BAR_WIDTH)}
             >
               {title}
             </Text>

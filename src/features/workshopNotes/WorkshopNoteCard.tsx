@@ -6,6 +6,7 @@ import { Badge } from '@/components/Badge';
 import { Card } from '@/components/Card';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import { useIsTextLarge } from '@/components/useIsTextLarge';
 import { toCalendarDate } from '@/core/dates';
 import { joinDetails } from '@/core/formatter';
 import { spacing } from '@/core/theme';
@@ -20,12 +21,13 @@ const EXCERPT_LENGTH = 400;
 
 export function WorkshopNoteCard({ note }: { note: WorkshopNoteWithPhotos }): ReactNode {
   const { formatDate } = useFormatter();
+  const isTextLarge = useIsTextLarge();
   const dateText = formatDate(toCalendarDate(new Date(note.createdAt)));
   const excerpt = note.body.trim().slice(0, EXCERPT_LENGTH);
   const [photo, ...otherPhotos] = note.photos;
   const badgeText = otherPhotos.length > 0 ? `+${otherPhotos.length}` : null;
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, !isTextLarge && styles.row]}>
       <Touchable
         label={joinDetails([note.title, dateText, excerpt])}
         onPress={() =>
@@ -49,7 +51,7 @@ export function WorkshopNoteCard({ note }: { note: WorkshopNoteWithPhotos }): Re
         <Touchable
           label={joinDetails([`View photo of ${note.title}`, badgeText])}
           onPress={() => openPhotoViewer(photo)}
-          style={styles.thumbnail}
+          style={[styles.thumbnail, isTextLarge ? styles.belowTexts : styles.besideTexts]}
         >
           <PhotoImage fileUri={photo.fileUri} style={styles.image} />
           {badgeText && (
@@ -64,9 +66,12 @@ export function WorkshopNoteCard({ note }: { note: WorkshopNoteWithPhotos }): Re
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', padding: 0 },
-  texts: { flex: 1, gap: spacing.xs, padding: spacing.lg },
-  thumbnail: { alignSelf: 'flex-start', margin: spacing.lg, marginLeft: 0 },
+  card: { padding: 0 },
+  row: { flexDirection: 'row' },
+  texts: { flexGrow: 1, flexShrink: 1, gap: spacing.xs, padding: spacing.lg },
+  thumbnail: { alignSelf: 'flex-start', margin: spacing.lg },
+  besideTexts: { marginLeft: 0 },
+  belowTexts: { marginTop: 0 },
   image: { width: 80, height: 80 },
   badge: { position: 'absolute', right: spacing.xs, bottom: spacing.xs },
 });

@@ -7,6 +7,7 @@ import { Badge } from '@/components/Badge';
 import { TouchableCard } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
+import { useIsTextLarge } from '@/components/useIsTextLarge';
 import { joinDetails } from '@/core/formatter';
 import { spacing } from '@/core/theme';
 import { formatAmount } from '@/core/units';
@@ -20,6 +21,7 @@ import { MaterialThumbnail } from '../thumbnail/MaterialThumbnail';
 
 export function StockCard({ item }: { item: WithUsedAmount<StockItem> }): ReactNode {
   const formatter = useFormatter();
+  const isTextLarge = useIsTextLarge();
   const name = getItemName(item);
   const badge = getStockBadge(item);
   // Hardware names tend to fill their line, so that badge follows the subtitle.
@@ -42,7 +44,7 @@ export function StockCard({ item }: { item: WithUsedAmount<StockItem> }): ReactN
       onPress={() => router.navigate(getItemHref(item))}
       style={styles.card}
     >
-      <MaterialThumbnail item={item} size={76} />
+      {!isTextLarge && <MaterialThumbnail item={item} size={76} />}
       <View style={styles.content}>
         <View style={styles.line}>
           <Text variant="heading" numberOfLines={2} style={styles.text}>

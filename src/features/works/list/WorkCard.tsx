@@ -7,6 +7,7 @@ import { Badge } from '@/components/Badge';
 import { TouchableCard } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
+import { useIsTextLarge } from '@/components/useIsTextLarge';
 import { joinDetails } from '@/core/formatter';
 import { spacing } from '@/core/theme';
 import type { WorkSummary } from '@/db/workSummaries';
@@ -18,15 +19,19 @@ import { getWorkHref } from '../workRoutes';
 
 export function WorkCard({ work }: { work: WorkSummary }): ReactNode {
   const { formatNumber } = useFormatter();
+  const isTextLarge = useIsTextLarge();
   const categoryText = work.categoryName ?? 'Uncategorised';
   const hoursText = `${formatNumber(work.hours)} h`;
   return (
     <TouchableCard
       label={joinDetails([work.title, categoryText, STATUS_LABELS[work.status], hoursText])}
       onPress={() => router.navigate(getWorkHref(work.id))}
-      style={styles.card}
+      style={[styles.card, !isTextLarge && styles.row]}
     >
-      <PhotoImage fileUri={work.coverFileUri} style={styles.cover} />
+      <PhotoImage
+        fileUri={work.coverFileUri}
+        style={isTextLarge ? styles.wideCover : styles.cover}
+      />
       <View style={styles.content}>
         <View>
           <Text variant="heading" numberOfLines={2}>
@@ -51,10 +56,13 @@ export function WorkCard({ work }: { work: WorkSummary }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', gap: spacing.md, padding: spacing.sm },
+  card: { gap: spacing.md, padding: spacing.sm },
+  row: { flexDirection: 'row' },
   cover: { width: 96, minHeight: 96 },
+  wideCover: { width: '100%', aspectRatio: 2 },
   content: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     justifyContent: 'center',
     gap: spacing.sm,
     paddingRight: spacing.xs,
