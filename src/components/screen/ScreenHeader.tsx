@@ -1,6 +1,6 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { sizes, spacing } from '@/core/theme';
@@ -19,26 +19,34 @@ export interface ScreenHeaderProps {
 
 export function ScreenHeader({ kind, title, actions }: ScreenHeaderProps): ReactNode {
   const isTab = kind === 'tab';
+  const [actionsWidth, setActionsWidth] = useState<number>(sizes.touchTarget);
   return (
     <View style={styles.header}>
       {kind === 'detail' && (
         <IconButton label="Back" icon={ChevronLeft} iconSize={24} onPress={goBack} />
       )}
       {kind === 'modal' && <IconButton label="Close" icon={X} iconSize={24} onPress={goBack} />}
-      <View style={[styles.title, isTab && styles.tabTitle]}>
+      <View style={[styles.titleRow, isTab && styles.tabTitleRow]}>
+        {/* Balances a second action to center the title, and shrinks for a long one. */}
+        {!isTab && <View style={[styles.spacer, { width: actionsWidth - sizes.touchTarget }]} />}
         {!!title && (
           <Text
             role="heading"
             variant={isTab ? 'title' : 'heading'}
-            isCentered={!isTab}
             numberOfLines={1}
             maxFontSizeMultiplier={1.5}
+            style={styles.title}
           >
             {title}
           </Text>
         )}
       </View>
-      <View style={styles.actions}>{actions}</View>
+      <View
+        style={styles.actions}
+        onLayout={({ nativeEvent }) => setActionsWidth(nativeEvent.layout.width)}
+      >
+        {actions}
+      </View>
     </View>
   );
 }
@@ -50,7 +58,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     padding: spacing.xs,
   },
-  title: { flex: 1 },
-  tabTitle: { paddingLeft: spacing.md },
+  titleRow: { flex: 1, flexDirection: 'row', justifyContent: 'center' },
+  tabTitleRow: { justifyContent: 'flex-start', paddingLeft: spacing.md },
+  spacer: { flexShrink: 1 },
+  title: { flexShrink: 0, maxWidth: '100%' },
   actions: { minWidth: sizes.touchTarget, flexDirection: 'row' },
 });
