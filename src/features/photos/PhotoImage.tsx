@@ -88,5 +88,5 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surfaceMuted,
   },
   missing: { borderWidth: 1, borderStyle: 'dashed', borderColor: colors.borderInput },
-  missingText: { marginTop: spacing.xs, marginBottom: spacing.xxxl },
+  missingText: { marginTop: spacing.xs, marginHorizontal: spacing.lg },
 }));

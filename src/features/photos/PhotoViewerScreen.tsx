@@ -1,7 +1,8 @@
-import { Stack, useLocalSearchParams } from 'expo-router';
+import { router, Stack, useLocalSearchParams } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import Check from 'lucide-react-native/icons/check';
 import ImageIcon from 'lucide-react-native/icons/image';
+import ImageDown from 'lucide-react-native/icons/image-down';
 import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
 import { useMemo, useState, type ReactNode } from 'react';
@@ -19,6 +20,7 @@ import { confirmDeletion } from '@/stores/dialog';
 import { ColorSchemeContext } from '@/stores/theme';
 
 import { PhotoPager } from './PhotoPager';
+import { useHasPhotoFile } from './useHasPhotoFile';
 import { usePhotoWrite } from './usePhotoWrite';
 
 export function PhotoViewerScreen(): ReactNode {
@@ -35,6 +37,7 @@ export function PhotoViewerScreen(): ReactNode {
   const [pagerIndex, setPagerIndex] = useState(() => photos.findIndex(({ id }) => id === photoId));
   const index = Math.min(pagerIndex, photos.length - 1);
   const photo = photos[index];
+  const hasFile = useHasPhotoFile(photo?.fileUri);
   if (!photo) return <NotFoundScreen noun="photo" />;
 
   const isCover = work?.coverPhotoId === photo.id;
@@ -56,7 +59,7 @@ export function PhotoViewerScreen(): ReactNode {
             <IconButton
               label="Share"
               icon={Share}
-              disabled={!photoStore.hasFile(photo.fileUri)}
+              disabled={!hasFile}
               onPress={() =>
                 fileExchange.shareFile(photoStore.resolveUri(photo.fileUri), 'image/jpeg')
               }
@@ -75,16 +78,25 @@ export function PhotoViewerScreen(): ReactNode {
           </>
         }
         footer={
-          work && (
+          !hasFile ? (
             <Button
               variant="secondary"
-              icon={isCover ? Check : ImageIcon}
-              label={isCover ? 'This is the cover' : 'Set as cover'}
-              isDisabled={isCover}
-              onPress={() =>
-                write((database, { now }) => setCoverPhoto(database, work.id, photo.id, now))
-              }
+              icon={ImageDown}
+              label="Restore photos"
+              onPress={() => router.replace('/restore-photos')}
             />
+          ) : (
+            work && (
+              <Button
+                variant="secondary"
+                icon={isCover ? Check : ImageIcon}
+                label={isCover ? 'This is the cover' : 'Set as cover'}
+                isDisabled={isCover}
+                onPress={() =>
+                  write((database, { now }) => setCoverPhoto(database, work.id, photo.id, now))
+                }
+              />
+            )
           )
         }
       >

@@ -95,3 +95,10 @@ describe('the viewer', () => {
     expect(screen.getByText('No photos yet')).toBeVisible();
   });
 });
+
+test('the viewer leads from a missing file to restoring photos', async () => {
+  services.photoStore.fileUris.delete(secondPhoto.fileUri);
+  await pressControl('View photo 2');
+  await pressControl('Restore photos');
+  expect(screen).toHavePathname('/restore-photos');
+});

@@ -9,6 +9,7 @@ import { spacing, toTransparent } from '@/core/theme';
 import type { WorkDetail } from '@/db/works';
 import { openPhotoViewer } from '@/features/photos/openPhotoViewer';
 import { PhotoImage } from '@/features/photos/PhotoImage';
+import { useHasPhotoFile } from '@/features/photos/useHasPhotoFile';
 import { useFormatter } from '@/stores/formatter';
 import { useTheme } from '@/stores/theme';
 
@@ -25,26 +26,35 @@ export function WorkCover({ work }: { work: WorkDetail }): ReactNode {
     work.categoryName,
     formatDimensions({ long: work.lengthMm, wide: work.widthMm, high: work.heightMm }),
   ]);
-  const scrimColor = coverPhoto ? colors.photoScrim : colors.surfaceMuted;
-  const scrimEndColor = coverPhoto ? colors.photoScrimStrong : colors.surfaceMuted;
-  const textColor = coverPhoto ? 'onPhoto' : 'text';
+  const hasPhoto = useHasPhotoFile(coverPhoto?.fileUri);
+  const minHeight = Math.round(
+    width * HEIGHT_TO_WIDTH_RATIO[hasPhoto ? 'withPhoto' : 'withoutPhoto'],
+  );
+  const scrimColor = hasPhoto ? colors.photoScrim : colors.surfaceMuted;
+  const scrimEndColor = hasPhoto ? colors.photoScrimStrong : colors.surfaceMuted;
+  const textColor = hasPhoto ? 'onPhoto' : 'text';
 
   return (
-    <View
-      style={[
-        styles.cover,
-        {
-          minHeight: Math.round(
-            width * HEIGHT_TO_WIDTH_RATIO[coverPhoto ? 'withPhoto' : 'withoutPhoto'],
-          ),
-        },
-      ]}
-    >
-      <PhotoImage
-        fileUri={coverPhoto?.fileUri}
-        isLarge
-        style={[StyleSheet.absoluteFill, styles.image]}
-      />
+    <View style={[styles.cover, hasPhoto && styles.photoCover, { minHeight }]}>
+      {coverPhoto && !hasPhoto ? (
+        <PhotoImage
+          fileUri={coverPhoto.fileUri}
+          isLarge
+          style={[styles.image, styles.placeholder]}
+        />
+      ) : (
+        <>
+          <PhotoImage
+            fileUri={coverPhoto?.fileUri}
+            isLarge
+            style={[StyleSheet.absoluteFill, styles.image]}
+          />
+          <LinearGradient
+            colors={[toTransparent(scrimColor), scrimColor]}
+            style={styles.scrimEdge}
+          />
+        </>
+      )}
       {coverPhoto && (
         <Touchable
           label="View cover photo"
@@ -52,7 +62,6 @@ export function WorkCover({ work }: { work: WorkDetail }): ReactNode {
           style={StyleSheet.absoluteFill}
         />
       )}
-      <LinearGradient colors={[toTransparent(scrimColor), scrimColor]} style={styles.scrimEdge} />
       <LinearGradient colors={[scrimColor, scrimEndColor]} style={styles.titles}>
         <Text
           role="heading"
@@ -73,7 +82,10 @@ export function WorkCover({ work }: { work: WorkDetail }): ReactNode {
 
 const styles = StyleSheet.create({
   cover: { justifyContent: 'flex-end' },
+  // Keeps part of the photo clear of a long or large title.
+  photoCover: { paddingTop: spacing.xxxl + spacing.lg },
   image: { borderRadius: 0 },
+  placeholder: { flexGrow: 1, paddingVertical: spacing.xl },
   scrimEdge: { height: spacing.xxxl + spacing.lg, pointerEvents: 'none' },
   titles: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md, pointerEvents: 'none' },
 });
