@@ -1,6 +1,6 @@
 import { test, type Page } from '@playwright/test';
 
-import { enterText, getControl, pressControl } from '../../../test/e2e/actions';
+import { chooseFiles, enterText, getControl, pressControl } from '../../../test/e2e/actions';
 import { captureScreen } from '../capture';
 
 const LONG_TITLE = 'Quartersawn white oak sideboard with hand-cut dovetails '
@@ -74,6 +74,17 @@ test('sample work', async ({ page }) => {
   await captureScreen(page, 'work-step-editor');
   await pressControl(page, 'Delete step');
   await captureScreen(page, 'work-step-deletion');
+});
+
+test('missing photos', async ({ page }) => {
+  await page.goto('/');
+  await chooseFiles(page, 'Import a backup', ['test/fixtures/minimalBackup.json']);
+  await pressControl(page, 'Merge');
+  await pressControl(page, 'Done');
+  await pressControl(page, /^Elm step stool/);
+  await captureScreen(page, 'work-cover-missing');
+  await pressControl(page, 'View cover photo');
+  await captureScreen(page, 'work-photo-missing');
 });
 
 test('unknown work', async ({ page }) => {

@@ -1,6 +1,8 @@
 import { screen } from 'expo-router/testing-library';
 
 import { createFakeServices } from '../../fakes/createFakeServices';
+import { createPickedFile } from '../../fakes/fakeFileExchange';
+import minimalBackup from '../../fixtures/minimalBackup.json';
 import { enterText, getControlNames, pressControl } from '../../support/actions';
 import { recordStatements } from '../../support/database';
 import { insertCategory, insertPhoto, insertWork } from '../../support/records';
@@ -103,6 +105,15 @@ test('a cover whose file is missing shows the placeholder', async () => {
   insertWork(services.database, { id: 'work-1', coverPhotoId: cover.id });
   await renderApp(services);
   expect(screen.getByLabelText('Photo missing')).toBeVisible();
+});
+
+test('a backup imported from the empty state fills the list', async () => {
+  const services = await createFakeServices();
+  services.fileExchange.pickFile.mockResolvedValue(createPickedFile(JSON.stringify(minimalBackup)));
+  await renderApp(services);
+  for (const label of ['Import a backup', 'Replace all', 'Replace', 'Done'])
+    await pressControl(label);
+  expect(getTitles()).toEqual([minimalBackup.works[0].title]);
 });
 
 describe('with 2,000 works', () => {

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
+import FileDown from 'lucide-react-native/icons/file-down';
 import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 
@@ -12,6 +13,8 @@ import { Screen } from '@/components/screen/Screen';
 import { toOptions } from '@/components/SegmentedControl';
 import { useSearch } from '@/components/useSearch';
 import { listWorkSummaries, type WorkSummary } from '@/db/workSummaries';
+import { chooseBackupFile } from '@/features/backup/import/importState';
+import { useServices } from '@/services/services';
 import { useDatabaseQuery } from '@/stores/database';
 
 import { WORKBENCH_DRAWING } from '../workDrawings';
@@ -27,6 +30,7 @@ function renderWork({ item }: { item: WorkSummary }): ReactElement {
 }
 
 export function WorksScreen(): ReactNode {
+  const { fileExchange } = useServices();
   const { query, status, categoryId, sort } = useWorkListState();
   const works = useDatabaseQuery(listWorkSummaries);
   const filteredWorks = useMemo(
@@ -66,7 +70,14 @@ export function WorksScreen(): ReactNode {
           drawing={WORKBENCH_DRAWING}
           title="No works yet"
           message="Add the piece on your bench, or one you finished years ago."
-        />
+        >
+          <Button
+            variant="plain"
+            icon={FileDown}
+            label="Import a backup"
+            onPress={() => chooseBackupFile(fileExchange)}
+          />
+        </EmptyState>
       )}
     </Screen>
   );
