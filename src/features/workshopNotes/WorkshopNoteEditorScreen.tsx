@@ -61,7 +61,13 @@ export function WorkshopNoteEditorScreen(): ReactNode {
         onDelete: ({ id }) => writePhotos((database) => deleteWorkshopNote(database, id)),
       }}
     >
-      <TextField control={control} name="title" label="Title" isRequired />
+      <TextField
+        control={control}
+        name="title"
+        label="Title"
+        isRequired
+        autoFocus={!target.record}
+      />
       <TextField control={control} name="body" label="Note" multiline />
       {savedPhotos.length > 1 ? (
         <PhotoListField control={control} name="photos" label="Photos" limit={savedPhotos.length} />

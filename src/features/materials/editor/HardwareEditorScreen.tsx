@@ -54,7 +54,14 @@ export function HardwareEditorScreen(): ReactNode {
       onSave={saveFields}
       deletion={deletion}
     >
-      <TextField control={control} name="name" label="Name" isRequired isLastInput />
+      <TextField
+        control={control}
+        name="name"
+        label="Name"
+        isRequired
+        autoFocus={!target.record}
+        isLastInput
+      />
       <SelectField control={control} name="category" label="Category" options={CATEGORY_OPTIONS} />
       <UnitField
         control={control}

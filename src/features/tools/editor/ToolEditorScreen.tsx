@@ -58,7 +58,7 @@ export function ToolEditorScreen(): ReactNode {
       createdHref={getToolHref(target.id)}
       deletion={deletion}
     >
-      <TextField control={control} name="name" label="Name" isRequired />
+      <TextField control={control} name="name" label="Name" isRequired autoFocus={!target.record} />
       <TextField
         control={control}
         name="brandModel"

@@ -79,7 +79,14 @@ export function WorkEditorScreen(): ReactNode {
         name="newCover"
         fallbackFileUri={target.record?.coverPhoto?.fileUri}
       />
-      <TextField control={control} name="title" label="Title" isRequired isLastInput />
+      <TextField
+        control={control}
+        name="title"
+        label="Title"
+        isRequired
+        autoFocus={!target.record}
+        isLastInput
+      />
       <CategoryField control={control} name="categoryId" label="Category" />
       <SegmentedField control={control} name="status" label="Status" options={STATUS_OPTIONS} />
       <SegmentedField
