@@ -16,6 +16,10 @@ export const DISPOSITIONS = ['none', 'kept', 'gifted', 'sold'] as const;
 export type WorkStatus = (typeof WORK_STATUSES)[number];
 export type Disposition = (typeof DISPOSITIONS)[number];
 
+export function isFinishedStatus(status: WorkStatus): boolean {
+  return status === 'finished' || status === 'collected';
+}
+
 const MAX_HOURS = 9999;
 export const MAX_HOURS_MESSAGE = `A work can hold up to ${MAX_HOURS} hours.`;
 

@@ -1,4 +1,5 @@
 import { toCalendarDate, type CalendarDate } from '@/core/dates';
+import { isFinishedStatus } from '@/core/records/work';
 import type { DatedWork } from '@/db/overview';
 
 export interface TimelineEntry {
@@ -32,7 +33,7 @@ function getTimelineEvent(
 }
 
 function toTimelineEntry(work: DatedWork): TimelineEntry {
-  const isFinished = work.status === 'finished' || work.status === 'collected';
+  const isFinished = isFinishedStatus(work.status);
   const { date, event } = getTimelineEvent(work, isFinished);
   return { type: 'work', id: work.id, work, isFinished, date, event };
 }

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { FactCard } from '@/components/FactCard';
 import type { Fact } from '@/components/FactGrid';
 import type { Formatter } from '@/core/formatter';
+import { isFinishedStatus } from '@/core/records/work';
 import type { Work } from '@/db/schema';
 import { useFormatter } from '@/stores/formatter';
 
@@ -43,7 +44,10 @@ export function WorkFacts({ work }: { work: Work }): ReactNode {
           label: work.status === 'planned' ? 'Start date' : 'Started',
           value: work.startDate && formatDate(work.startDate),
         },
-        { label: 'Finish date', value: work.finishDate && formatDate(work.finishDate) },
+        {
+          label: isFinishedStatus(work.status) ? 'Finished' : 'Finish date',
+          value: work.finishDate && formatDate(work.finishDate),
+        },
         getDispositionFact(work, formatter),
       ]}
     />
