@@ -3,7 +3,6 @@ import type { Services } from '@/services/services';
 import { registerRootComponent } from 'expo';
 import { Platform } from 'react-native';
 
-
 // Each side is imported on demand: device modules throw in a browser, and the reverse.
 async function createServices(): Promise<Services> {
   if (Platform.OS === 'web') {

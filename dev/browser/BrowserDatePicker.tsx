@@ -4,7 +4,6 @@ import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 import { useState, type ReactNode } from 'react';
 
-
 const INPUT_STYLE = {
   padding: spacing.md,
   border: '1px solid',

@@ -7,7 +7,6 @@ import { get, set } from 'idb-keyval';
 import initSqlJs from 'sql.js/dist/sql-wasm-browser.js';
 import wasmAssetId from 'sql.js/dist/sql-wasm-browser.wasm';
 
-
 const STORAGE_KEY = 'database';
 
 /** Opens SQLite in memory and copies it to IndexedDB after every committed write. */

@@ -9,6 +9,8 @@ import { createThemedStyles } from '@/stores/theme';
 
 import { capitalizeText, listNonEmptyTables, RECORD_NOUNS } from '../recordLabels';
 
+const MAX_COLUMN_FONT_SCALE = 1.4;
+
 interface CountTableProps {
   fileCounts: RecordCounts;
   storedCounts: RecordCounts;
@@ -24,10 +26,20 @@ export function CountTable({ fileCounts, storedCounts }: CountTableProps): React
     <View>
       <View aria-hidden style={[styles.row, styles.header]}>
         <View style={styles.label} />
-        <Text variant="caption" color="textSecondary" style={styles.count}>
+        <Text
+          variant="caption"
+          color="textSecondary"
+          maxFontSizeMultiplier={MAX_COLUMN_FONT_SCALE}
+          style={styles.count}
+        >
           File
         </Text>
-        <Text variant="caption" color="textSecondary" style={styles.count}>
+        <Text
+          variant="caption"
+          color="textSecondary"
+          maxFontSizeMultiplier={MAX_COLUMN_FONT_SCALE}
+          style={styles.count}
+        >
           Phone
         </Text>
       </View>
@@ -46,14 +58,19 @@ export function CountTable({ fileCounts, storedCounts }: CountTableProps): React
             <Text variant="small" style={styles.label}>
               {label}
             </Text>
-            <Text variant="smallStrong" isTabular maxFontSizeMultiplier={1.4} style={styles.count}>
+            <Text
+              variant="smallStrong"
+              isTabular
+              maxFontSizeMultiplier={MAX_COLUMN_FONT_SCALE}
+              style={styles.count}
+            >
               {fileCount}
             </Text>
             <Text
               variant="small"
               color="textSecondary"
               isTabular
-              maxFontSizeMultiplier={1.4}
+              maxFontSizeMultiplier={MAX_COLUMN_FONT_SCALE}
               style={styles.count}
             >
               {storedCount}

@@ -30,6 +30,7 @@ export function ImportPreview({ fileName, backup }: ImportPreviewProps): ReactNo
   const formatter = useFormatter();
   const startImport = useImport(backup);
   const storedCounts = useDatabaseQuery(countRecords);
+  const hasStoredRecords = sumCounts(storedCounts) > 0;
   const fileCounts = mapTables((tableName) => backup[tableName].length);
   const fileCurrency = backup.settings.currency ?? formatter.currency;
 
@@ -38,7 +39,7 @@ export function ImportPreview({ fileName, backup }: ImportPreviewProps): ReactNo
       title: 'Replace everything on this phone?',
       message: describeReplacement(services, backup, formatter),
       confirmLabel: 'Replace',
-      isDestructive: true,
+      isDestructive: hasStoredRecords,
       onConfirm: () => startImport('replace'),
     });
   }
@@ -51,7 +52,11 @@ export function ImportPreview({ fileName, backup }: ImportPreviewProps): ReactNo
       footer={
         <>
           <Button label="Merge" onPress={() => startImport('merge')} />
-          <Button variant="danger" label="Replace all" onPress={confirmReplacement} />
+          <Button
+            variant={hasStoredRecords ? 'danger' : 'secondary'}
+            label="Replace all"
+            onPress={confirmReplacement}
+          />
         </>
       }
     >
