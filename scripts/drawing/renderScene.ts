@@ -45,14 +45,19 @@ const SEAM_WIDTH = 0.6;
 const CAVITY_SHADE = 0.45;
 const GRAIN_STROKE = { width: 0.7, opacity: 0.22 };
 
-function formatPath(polygons: Polygon[], { projectVertex }: Projection): string {
-  const formatVertex = (vertex: Vector): string =>
-    projectVertex(vertex)
-      .map((value) => Number(value.toFixed(1)))
-      .join(' ');
-  return polygons
-    .map((polygon) => `M${polygon.map(formatVertex).join('L')}${polygon.length > 2 ? 'Z' : ''}`)
-    .join('');
+/** Relative coordinates are shorter. Points are rounded to tenths first, so no error accumulates. */
+function formatPolygon(polygon: Polygon, { projectVertex }: Projection): string {
+  const points = polygon.map((vertex) =>
+    projectVertex(vertex).map((value) => Math.round(value * 10)),
+  );
+  const offsets = points.map((point, index) =>
+    point.map((tenths, axis) => (tenths - (points[index - 1]?.[axis] ?? 0)) / 10).join(' '),
+  );
+  return `M${offsets.join('l')}${polygon.length > 2 ? 'Z' : ''}`;
+}
+
+function formatPath(polygons: Polygon[], projection: Projection): string {
+  return polygons.map((polygon) => formatPolygon(polygon, projection)).join('');
 }
 
 /** Returns an isometric view as `<path>` elements, for the caller to put inside an `<svg>`. */
