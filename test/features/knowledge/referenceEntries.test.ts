@@ -33,7 +33,7 @@ describe.each(REFERENCE_ENTRIES)('$id', (entry) => {
     (directory) => {
       const svg = readFileSync(`${directory}/${entry.imageAsset}`, 'utf8');
       expect(new Set(svg.match(/(?<=<)\w+/g))).toEqual(new Set(['svg', 'g', 'path']));
-      expect(svg).not.toMatch(/ d="[^"]*[^MLZ\d. "]/);
+      expect(svg).not.toMatch(/ d="[^"]*[^MlZ\d. "-]/);
     },
   );
 
