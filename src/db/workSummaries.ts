@@ -11,6 +11,10 @@ export interface WorkSummary extends Pick<
   coverFileUri: string | null;
 }
 
+export function getWorkSearchText(work: WorkSummary): string {
+  return work.title;
+}
+
 /**
  * Lists every work, most recent activity first, in one statement.
  * It is a SQL template because the query builder's per-column row mapping costs more than the query.

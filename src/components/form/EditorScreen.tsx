@@ -3,7 +3,6 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useEffect, useRef, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { FormProvider, type FieldValues, type UseFormReturn } from 'react-hook-form';
 
-import { confirmDeletion } from '@/stores/dialog';
 import { runUserAction } from '@/stores/runUserAction';
 import { hideSnackbar } from '@/stores/snackbar';
 
@@ -11,20 +10,13 @@ import { Button } from '../Button';
 import { UnsavedChangesGuard } from './UnsavedChangesGuard';
 import type { EditorTarget } from './useEditorTarget';
 import { TrackEditorTaskContext, useEditorTasks } from './useEditorTasks';
+import { requestDeletion, type Deletion } from '../overlay/requestDeletion';
 import { goBack } from '../screen/goBack';
 import { NotFoundScreen } from '../screen/NotFoundScreen';
 import { Screen } from '../screen/Screen';
 
 const SAVE_FAILURE_TEXT =
   'This couldn’t be saved. What you entered is still here. Check that your phone has free space, then try again.';
-
-export interface Deletion<StoredRecord> {
-  /** Names what is deleted with the record. */
-  getMessage: (record: StoredRecord) => string;
-  onDelete: (record: StoredRecord) => unknown;
-  /** Closes the record's detail screen under the editor too. */
-  isShownOnPreviousScreen?: boolean;
-}
 
 interface EditorScreenProps<Values extends FieldValues, StoredRecord> extends PropsWithChildren {
   /** Names the record in "New work", "Edit work" and "Delete work". */
@@ -80,11 +72,9 @@ export function EditorScreen<Values extends FieldValues, StoredRecord>({
     }
   }
 
-  function requestDeletion(): void {
-    const { record } = target;
-    if (!deletion || !record) return;
-    confirmDeletion(noun, deletion.getMessage(record), async () => {
-      await deletion.onDelete(record);
+  function handleDeletePress(): void {
+    if (!deletion || !target.record) return;
+    requestDeletion(noun, deletion, target.record, () => {
       isFinishedRef.current = true;
       router.dismiss(deletion.isShownOnPreviousScreen ? 2 : 1);
     });
@@ -110,7 +100,7 @@ export function EditorScreen<Values extends FieldValues, StoredRecord>({
             variant="danger"
             icon={Trash}
             label={`Delete ${noun}`}
-            onPress={requestDeletion}
+            onPress={handleDeletePress}
           />
         )}
       </Screen>

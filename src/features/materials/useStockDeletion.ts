@@ -1,4 +1,4 @@
-import type { Deletion } from '@/components/form/EditorScreen';
+import type { Deletion } from '@/components/overlay/requestDeletion';
 import { deleteHardware } from '@/db/hardware';
 import type { StockItem } from '@/db/stockUsage';
 import { deleteTimber } from '@/db/timbers';

@@ -8,8 +8,8 @@ import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { joinDetails } from '@/core/formatter';
 import { spacing } from '@/core/theme';
+import { getWorkHref } from '@/core/workRoutes';
 import { PhotoImage } from '@/features/photos/PhotoImage';
-import { getWorkHref } from '@/features/works/workRoutes';
 import { useFormatter } from '@/stores/formatter';
 import { createThemedStyles } from '@/stores/theme';
 

@@ -3,7 +3,7 @@ import * as SystemUI from 'expo-system-ui';
 import { useEffect, useMemo, type ReactNode } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { getWorkHref } from '@/features/works/workRoutes';
+import { getWorkHref } from '@/core/workRoutes';
 import { clearDraft, useRecoveredDraft } from '@/stores/draft';
 import { useTheme } from '@/stores/theme';
 

@@ -9,13 +9,14 @@ import { View } from 'react-native';
 import { Card } from '@/components/Card';
 import { ExpandableText } from '@/components/ExpandableText';
 import { NumberMarker } from '@/components/NumberMarker';
+import { requestDeletion } from '@/components/overlay/requestDeletion';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { joinDetails } from '@/core/formatter';
 import { sizes, spacing } from '@/core/theme';
 import type { StepWithPhotos } from '@/db/steps';
 import { PhotoThumbnails } from '@/features/photos/PhotoThumbnails';
-import { confirmDeletion, showMenu } from '@/stores/dialog';
+import { showMenu } from '@/stores/dialog';
 import { useFormatter } from '@/stores/formatter';
 import { createThemedStyles } from '@/stores/theme';
 
@@ -72,8 +73,7 @@ export function StepCard({
           label: 'Delete step',
           icon: Trash,
           isDestructive: true,
-          onPress: () =>
-            confirmDeletion('step', deletion.getMessage(step), () => deletion.onDelete(step)),
+          onPress: () => requestDeletion('step', deletion, step),
         },
       ],
     });

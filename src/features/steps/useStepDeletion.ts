@@ -1,4 +1,4 @@
-import type { Deletion } from '@/components/form/EditorScreen';
+import type { Deletion } from '@/components/overlay/requestDeletion';
 import { deleteStep, type StepWithPhotos } from '@/db/steps';
 import { usePhotoWrite } from '@/features/photos/usePhotoWrite';
 import { useFormatter } from '@/stores/formatter';

@@ -1,4 +1,4 @@
-import type { Deletion } from '@/components/form/EditorScreen';
+import type { Deletion } from '@/components/overlay/requestDeletion';
 import type { Tool } from '@/db/schema';
 import { deleteTool } from '@/db/tools';
 import { hideSnackbar } from '@/stores/snackbar';

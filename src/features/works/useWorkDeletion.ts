@@ -1,4 +1,4 @@
-import type { Deletion } from '@/components/form/EditorScreen';
+import type { Deletion } from '@/components/overlay/requestDeletion';
 import type { Work } from '@/db/schema';
 import { deleteWork } from '@/db/works';
 import { usePhotoWrite } from '@/features/photos/usePhotoWrite';

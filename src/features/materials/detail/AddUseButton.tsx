@@ -7,14 +7,10 @@ import { PickerSheet } from '@/components/overlay/PickerSheet';
 import { useModal } from '@/components/overlay/useModal';
 import { sizes } from '@/core/theme';
 import type { StockItem } from '@/db/stockUsage';
-import type { WorkSummary } from '@/db/workSummaries';
+import { getWorkSearchText, type WorkSummary } from '@/db/workSummaries';
 import { PhotoImage } from '@/features/photos/PhotoImage';
 
 import { getNewUseHref } from '../stockRoutes';
-
-function getWorkTitle(work: WorkSummary): string {
-  return work.title;
-}
 
 /** "Use in a work": opens the material editor for the picked work, with `item` selected. */
 export function AddUseButton({
@@ -33,7 +29,7 @@ export function AddUseButton({
         title="Use in which work?"
         searchLabel="Search works"
         items={works}
-        getSearchText={getWorkTitle}
+        getSearchText={getWorkSearchText}
         getRow={({ title, categoryName, coverFileUri }) => ({
           label: title,
           detail: categoryName ?? undefined,

@@ -4,9 +4,9 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 
 import { IconButton } from '@/components/IconButton';
+import { requestDeletion } from '@/components/overlay/requestDeletion';
 import { goBack } from '@/components/screen/goBack';
 import type { StockItem } from '@/db/stockUsage';
-import { confirmDeletion } from '@/stores/dialog';
 
 import { isTimber } from '../stockItem';
 import { getItemEditorHref } from '../stockRoutes';
@@ -14,14 +14,8 @@ import { useStockDeletion } from '../useStockDeletion';
 
 /** The header buttons of a timber's or a hardware item's detail screen. */
 export function StockItemActions({ item }: { item: StockItem }): ReactNode {
-  const { getMessage, onDelete } = useStockDeletion();
+  const deletion = useStockDeletion();
   const noun = isTimber(item) ? 'timber' : 'hardware';
-
-  function deleteItem(): void {
-    onDelete(item);
-    goBack();
-  }
-
   return (
     <>
       <IconButton
@@ -32,7 +26,7 @@ export function StockItemActions({ item }: { item: StockItem }): ReactNode {
       <IconButton
         label={`Delete ${noun}`}
         icon={Trash}
-        onPress={() => confirmDeletion(noun, getMessage(item), deleteItem)}
+        onPress={() => requestDeletion(noun, deletion, item, goBack)}
       />
     </>
   );

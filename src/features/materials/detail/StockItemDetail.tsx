@@ -11,6 +11,7 @@ import { Screen } from '@/components/screen/Screen';
 import { Text } from '@/components/Text';
 import { sizes, spacing } from '@/core/theme';
 import { formatAmount, sumAmounts } from '@/core/units';
+import { getWorkHref } from '@/core/workRoutes';
 import type { StockItem, StockItemUse } from '@/db/stockUsage';
 import { listWorkSummaries } from '@/db/workSummaries';
 import { PhotoImage } from '@/features/photos/PhotoImage';
@@ -66,7 +67,7 @@ export function StockItemDetail({ item, facts, uses }: StockItemDetailProps): Re
             detail={formatAmount(amount, unit, formatter)}
             leading={<PhotoImage fileUri={coverFileUri} style={styles.cover} />}
             trailing={<Icon icon={ChevronRight} color="textSecondary" />}
-            onPress={() => router.navigate({ pathname: '/works/[workId]', params: { workId } })}
+            onPress={() => router.navigate(getWorkHref(workId))}
           />
         )}
       />

@@ -6,16 +6,17 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 
 import { IconButton } from '@/components/IconButton';
+import { requestDeletion } from '@/components/overlay/requestDeletion';
 import { goBack } from '@/components/screen/goBack';
+import { getWorkHref } from '@/core/workRoutes';
 import { copyWorkPlan } from '@/db/copyWorkPlan';
 import type { Work } from '@/db/schema';
 import { useDatabaseWrite } from '@/stores/database';
-import { confirmDeletion, showMenu } from '@/stores/dialog';
+import { showMenu } from '@/stores/dialog';
 import { showSnackbar } from '@/stores/snackbar';
 
 import { clearWorkFilters } from '../list/workListState';
 import { useWorkDeletion } from '../useWorkDeletion';
-import { getWorkHref } from '../workRoutes';
 
 /** The header buttons of Work detail. */
 export function WorkActions({ work }: { work: Work }): ReactNode {
@@ -31,11 +32,6 @@ export function WorkActions({ work }: { work: Work }): ReactNode {
     });
   }
 
-  async function deleteWork(): Promise<void> {
-    await deletion.onDelete(work);
-    goBack();
-  }
-
   function openMenu(): void {
     showMenu({
       title: work.title,
@@ -45,7 +41,7 @@ export function WorkActions({ work }: { work: Work }): ReactNode {
           label: 'Delete work',
           icon: Trash,
           isDestructive: true,
-          onPress: () => confirmDeletion('work', deletion.getMessage(work), deleteWork),
+          onPress: () => requestDeletion('work', deletion, work, goBack),
         },
       ],
     });

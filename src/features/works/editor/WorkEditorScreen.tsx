@@ -12,6 +12,7 @@ import { useEditorTarget } from '@/components/form/useEditorTarget';
 import { toOptions } from '@/components/SegmentedControl';
 import { getToday } from '@/core/dates';
 import { EMPTY_WORK_FIELDS } from '@/core/records/work';
+import { getWorkHref } from '@/core/workRoutes';
 import { addGalleryPhoto, setCoverPhoto } from '@/db/workPhotos';
 import { getWork, saveWork } from '@/db/works';
 import { CategoryField } from '@/features/categories/CategoryField';
@@ -22,7 +23,6 @@ import { clearWorkFilters } from '../list/workListState';
 import { useWorkDeletion } from '../useWorkDeletion';
 import { STATUS_LABELS } from '../workLabels';
 import { advanceWork } from '../workProgress';
-import { getWorkHref } from '../workRoutes';
 import { DispositionFields } from './DispositionFields';
 import { workFormSchema, type WorkFormValues } from './workFormSchema';
 

@@ -10,12 +10,12 @@ import { Text } from '@/components/Text';
 import { useIsTextLarge } from '@/components/useIsTextLarge';
 import { joinDetails } from '@/core/formatter';
 import { spacing } from '@/core/theme';
+import { getWorkHref } from '@/core/workRoutes';
 import type { WorkSummary } from '@/db/workSummaries';
 import { PhotoImage } from '@/features/photos/PhotoImage';
 import { useFormatter } from '@/stores/formatter';
 
 import { STATUS_LABELS, STATUS_TONES } from '../workLabels';
-import { getWorkHref } from '../workRoutes';
 
 export function WorkCard({ work }: { work: WorkSummary }): ReactNode {
   const { formatNumber } = useFormatter();

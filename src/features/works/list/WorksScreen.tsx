@@ -12,13 +12,13 @@ import { showOptionMenu } from '@/components/overlay/showOptionMenu';
 import { Screen } from '@/components/screen/Screen';
 import { toOptions } from '@/components/SegmentedControl';
 import { useSearch } from '@/components/useSearch';
-import { listWorkSummaries, type WorkSummary } from '@/db/workSummaries';
+import { getWorkSearchText, listWorkSummaries, type WorkSummary } from '@/db/workSummaries';
 import { chooseBackupFile } from '@/features/backup/import/importState';
 import { useServices } from '@/services/services';
 import { useDatabaseQuery } from '@/stores/database';
 
 import { WORKBENCH_DRAWING } from '../workDrawings';
-import { filterWorks, getWorkSearchText, type WorkSort } from './filterWorks';
+import { filterWorks, type WorkSort } from './filterWorks';
 import { WorkCard } from './WorkCard';
 import { WorkFilterBar } from './WorkFilterBar';
 import { clearWorkFilters, useWorkListState } from './workListState';

@@ -11,10 +11,6 @@ export interface WorkFilters {
   sort: WorkSort;
 }
 
-export function getWorkSearchText(work: WorkSummary): string {
-  return work.title;
-}
-
 /** Latest first; works that have not started come last. */
 function compareStartDates(first: WorkSummary, second: WorkSummary): number {
   if (first.startDate === second.startDate) return 0;

@@ -1,0 +1,22 @@
+import { confirmDeletion } from '@/stores/dialog';
+
+export interface Deletion<StoredRecord> {
+  /** Names what is deleted with the record. */
+  getMessage: (record: StoredRecord) => string;
+  onDelete: (record: StoredRecord) => unknown;
+  /** Closes the record's detail screen under the editor too. */
+  isShownOnPreviousScreen?: boolean;
+}
+
+/** Asks before deleting `record`. `onDeleted` runs only after the deletion has succeeded. */
+export function requestDeletion<StoredRecord>(
+  noun: string,
+  deletion: Deletion<StoredRecord>,
+  record: StoredRecord,
+  onDeleted?: () => void,
+): void {
+  confirmDeletion(noun, deletion.getMessage(record), async () => {
+    await deletion.onDelete(record);
+    onDeleted?.();
+  });
+}
